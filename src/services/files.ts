@@ -1,8 +1,11 @@
 /** The app's private directory of saved files. Each path is a file name relative to it. */
 export interface FileStorage {
   list(): Promise<string[]>;
+  exists(path: string): Promise<boolean>;
+  /** In bytes. */
+  getSize(path: string): Promise<number>;
   read(path: string): Promise<Uint8Array>;
-  /** Not atomic: an interruption can leave a partial file. */
+  /** Not atomic: an interruption can leave a partial file. A full disk rejects with a `StorageError`. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** `toPath` must not exist. */
   move(fromPath: string, toPath: string): Promise<void>;
@@ -21,4 +24,6 @@ export interface PickedFile {
   fileName: string;
   sizeBytes: number;
   read(): Promise<Uint8Array>;
+  /** Deletes the temporary copy, where the picker made one. */
+  release?(): void;
 }
