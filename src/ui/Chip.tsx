@@ -1,0 +1,70 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { OPACITY, RADII, SPACING, useTheme, type ColorName } from './theme';
+import { Touchable } from './Touchable';
+
+type ChipRole = 'radio' | 'checkbox';
+
+const CHIP_COLORS = {
+  unselected: { background: 'surfaceMuted', foreground: 'textSecondary' },
+  radio: { background: 'text', foreground: 'background' },
+  checkbox: { background: 'accentTint', foreground: 'accent' },
+} as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** `radio` for a filter with one choice; `checkbox` for an independent toggle, which shows a tick. */
+  role?: ChipRole;
+  isDisabled?: boolean;
+}
+
+export function Chip({ label, isSelected, onPress, role = 'radio', isDisabled = false }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const { background, foreground } = CHIP_COLORS[isSelected ? role : 'unselected'];
+  return (
+    <Touchable role={role} aria-label={label} aria-checked={isSelected} disabled={isDisabled} onPress={() => onPress()}>
+      <View style={[styles.chip, { backgroundColor: colors[background] }, isDisabled && styles.disabled]}>
+        {role === 'checkbox' && isSelected && <Icon icon={Check} color={foreground} size={16} />}
+        <Text variant="label" color={foreground}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Scrolls chips horizontally. It extends over its parent's `SPACING.lg` side padding, to the screen edge. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+  },
+  disabled: { opacity: OPACITY.disabled },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  rowContent: { gap: 6, paddingHorizontal: SPACING.lg },
+});

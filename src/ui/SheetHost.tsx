@@ -1,0 +1,43 @@
+import { PortalProvider } from '@gorhom/portal';
+import { createContext, use, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface SheetStack {
+  /** The ids of the open sheets, bottom first. */
+  sheetIds: readonly string[];
+  setSheetIds: (update: (sheetIds: readonly string[]) => readonly string[]) => void;
+}
+
+const SheetStackContext = createContext<SheetStack | null>(null);
+
+/** Renders open sheets above `children`, and hides `children` from screen readers meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
+  return (
+    <SheetStackContext value={{ sheetIds, setSheetIds }}>
+      <PortalProvider>
+        {/* Without collapsable={false}, a change of aria-hidden would reparent every native view inside. */}
+        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </PortalProvider>
+    </SheetStackContext>
+  );
+}
+
+/** Registers a sheet while it is mounted. Returns true while a later sheet covers it. */
+export function useIsSheetCovered(): boolean {
+  const stack = use(SheetStackContext);
+  if (stack === null) throw new Error('Sheet was rendered outside SheetHost');
+  const { sheetIds, setSheetIds } = stack;
+  const sheetId = useId();
+
+  useEffect(() => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [setSheetIds, sheetId]);
+
+  return sheetIds.slice(0, -1).includes(sheetId);
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
