@@ -128,7 +128,6 @@ export class RecordReader {
     if (this.stream !== stream) return;
 
     clearTimeout(stream.stallTimer);
-    job.onProgress?.(job.read.progress);
     if (job.read.isComplete) {
       // Further frames of this stream are ignored.
       stream.requestId = null;
@@ -136,6 +135,7 @@ export class RecordReader {
     } else {
       stream.stallTimer = setTimeout(() => this.retryStream(stream), STALL_TIMEOUT_MS);
     }
+    job.onProgress?.(job.read.progress);
   }
 
   private retryStream({ job }: Stream): void {
