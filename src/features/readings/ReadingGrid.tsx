@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { isInRange } from '@/domain/measurement';
+import { formatMeasurement, formatNumber, PLACEHOLDER, UNIT_DECIMALS, type MeasurementUnit } from '@/ui/formatNumber';
+import { MAX_FONT_SCALE, Text } from '@/ui/Text';
+import { SIZES, SPACING, TYPOGRAPHY, type ColorName } from '@/ui/theme';
+
+import { selectColumnVariant } from './gridLayout';
+import { LevelBar } from './LevelBar';
+import type { Reading } from './readings';
+import { describeReading, ReadingValue } from './ReadingValue';
+
+/** The screen margin, the card padding and the card border, on both sides. */
+const HORIZONTAL_INSET = 2 * (2 * SPACING.lg + 1);
+const COLUMN_GAP = SPACING.sm;
+/** Each value gets at least the width of this one, so that the layout holds when a motor starts or stops. */
+const MIN_SIZING_VALUE = 10;
+
+export interface GridCell {
+  label: string;
+  reading: Reading;
+  unit: MeasurementUnit;
+  /** Colours the label, and adds a level bar. */
+  phaseColor?: ColorName;
+  /** A related value in the same unit, in small text below. */
+  secondary?: { label: string; reading: Reading };
+}
+
+interface ReadingGridProps {
+  cells: readonly GridCell[];
+  maxVariant: 'value' | 'valueSmall';
+  /** The value at the level bars' mark. Without it, the bars only compare the cells with each other. */
+  referenceValue?: number | null;
+}
+
+function getInRangeValue(reading: Reading): number {
+  return reading !== 'stale' && isInRange(reading) ? reading : 0;
+}
+
+function getSizingValue({ reading, unit }: GridCell): { number: string; unit: string } {
+  const value = getInRangeValue(reading);
+  const sizingValue = Math.abs(value) < MIN_SIZING_VALUE ? MIN_SIZING_VALUE : value;
+  return { number: formatNumber(sizingValue, UNIT_DECIMALS[unit]), unit };
+}
+
+/** Shows the cells in columns, or in a row each where the columns would truncate a number. */
+export function ReadingGrid({ cells, maxVariant, referenceValue = null }: ReadingGridProps): ReactElement {
+  const window = useWindowDimensions();
+  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
+  const gridWidth = Math.min(window.width, SIZES.maxContentWidth) - HORIZONTAL_INSET;
+  const columnWidth = (gridWidth - COLUMN_GAP * (cells.length - 1)) / cells.length;
+  const columnVariant = selectColumnVariant({ values: cells.map(getSizingValue), columnWidth, fontScale, maxVariant });
+  const isStacked = columnVariant === null;
+  const variant = columnVariant ?? 'valueSmall';
+  const valueStyle = [styles.value, { minHeight: TYPOGRAPHY[isStacked ? variant : maxVariant].lineHeight * fontScale }];
+  const levelOneValue = referenceValue || Math.max(...cells.map(({ reading }) => getInRangeValue(reading))) || 1;
+
+  return (
+    <View style={isStacked ? styles.rows : styles.columns}>
+      {cells.map((cell) => {
+        const { label, reading, unit, phaseColor, secondary } = cell;
+        return (
+          <View key={label} accessible aria-label={describeCell(cell)} style={!isStacked && styles.column}>
+            <View style={isStacked && styles.row}>
+              <Text variant={phaseColor ? 'captionStrong' : 'caption'} color={phaseColor ?? 'textSecondary'}>
+                {label}
+              </Text>
+              <View style={valueStyle}>
+                <ReadingValue reading={reading} unit={unit} variant={variant} />
+              </View>
+            </View>
+            {phaseColor && reading !== null && (
+              <LevelBar
+                level={reading === 'stale' ? 0 : reading / levelOneValue}
+                color={phaseColor}
+                hasReferenceMark={Boolean(referenceValue)}
+              />
+            )}
+            {secondary && (
+              <Text variant="caption" color="textSecondary" style={styles.secondary}>
+                {`${secondary.label} ${secondary.reading === 'stale' ? PLACEHOLDER : formatMeasurement(secondary.reading, unit)}`}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function describeCell({ label, reading, unit, secondary }: GridCell): string {
+  const description = `${label}: ${describeReading(reading, unit)}`;
+  return secondary ? `${description}. ${secondary.label}: ${describeReading(secondary.reading, unit)}` : description;
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: COLUMN_GAP },
+  column: { flex: 1 },
+  rows: { gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  value: { justifyContent: 'center' },
+  secondary: { marginTop: 2, letterSpacing: -0.2 },
+});
