@@ -8,13 +8,10 @@ const INTENT_ACTIONS = ['android.bluetooth.adapter.action.REQUEST_ENABLE', 'andr
  */
 module.exports = function withSystemIntentQueries(config) {
   return withAndroidManifest(config, (modConfig) => {
-    const { queries } = modConfig.modResults.manifest;
-    const declaredActions = queries
-      .flatMap((query) => query.intent ?? [])
-      .flatMap((intent) => intent.action ?? [])
-      .map((action) => action.$['android:name']);
-    for (const action of INTENT_ACTIONS.filter((name) => !declaredActions.includes(name))) {
-      queries.push({ intent: [{ action: [{ $: { 'android:name': action } }] }] });
+    const [queries] = modConfig.modResults.manifest.queries;
+    for (const actionName of INTENT_ACTIONS) {
+      const isDeclared = queries.intent.some((intent) => intent.action[0].$['android:name'] === actionName);
+      if (!isDeclared) queries.intent.push({ action: [{ $: { 'android:name': actionName } }] });
     }
     return modConfig;
   });
