@@ -1,5 +1,4 @@
 import { isStopAction, type ControlCommand } from '@/domain/control';
-import type { DeviceInfo } from '@/domain/device';
 import { DeviceError, isDeviceError } from '@/domain/deviceError';
 import { Emitter } from '@/domain/emitter';
 import type { LogEvent } from '@/domain/logEvent';

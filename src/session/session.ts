@@ -123,6 +123,8 @@ export class Session {
       if (isDeviceError(error, 'no_response')) {
         this.store.setState({ unknownOutcome: { action, nextStatus: null } });
         this.expectDelayedStart(command);
+      } else if (isDeviceError(error, 'refused') && error.reason === 'password_required') {
+        this.store.setState(({ info }) => ({ info: { ...info, commandsRequirePassword: true } }));
       }
       throw error;
     } finally {

@@ -1,0 +1,1 @@
+export { DashboardTabs as default } from '@/features/dashboard/DashboardTabs';

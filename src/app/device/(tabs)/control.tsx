@@ -1,0 +1,1 @@
+export { ControlScreen as default } from '@/features/control/ControlScreen';

@@ -1,0 +1,1 @@
+export { DeviceLayout as default } from '@/features/dashboard/DeviceLayout';

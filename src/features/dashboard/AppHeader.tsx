@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { SessionContext } from '@/session/SessionContext';
+import { useActiveSession } from '@/session/SessionManagerProvider';
+import { Header, type HeaderProps } from '@/ui/Header';
+
+import { DeviceStatusRows } from './DeviceStatusRows';
+
+/** A header with its own title. While a session is active, it adds the device state, the link and Stop. */
+export function AppHeader({ children, ...headerProps }: HeaderProps): ReactElement {
+  const session = useActiveSession();
+  return (
+    <Header {...headerProps}>
+      {session && (
+        <SessionContext value={session}>
+          <DeviceStatusRows showsLink />
+        </SessionContext>
+      )}
+      {children}
+    </Header>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+
+import { useSessionState } from '@/session/SessionContext';
+import type { SessionState } from '@/session/sessionState';
+import { Banner } from '@/ui/Banner';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+
+import { describeExpectedStart } from './describePendingStart';
+
+const SetWarningsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
+
+function getStartWarning({ pendingStart, isStartUnconfirmed }: SessionState): string | null {
+  if (pendingStart !== null) return `${describeExpectedStart(pendingStart)}. The motor will start after you leave.`;
+  return isStartUnconfirmed ? 'The last command is unconfirmed. The motor may start after you leave.' : null;
+}
+
+/** Asks before the user leaves the device, by any route, while a start is pending or a feature has a warning. */
+export function LeaveGuard({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const deviceName = useSessionState((state) => state.info.name);
+  const startWarning = useSessionState(getStartWarning);
+  const [featureWarnings, setFeatureWarnings] = useState<string[]>([]);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const warnings = startWarning === null ? featureWarnings : [startWarning, ...featureWarnings];
+
+  usePreventRemove(warnings.length > 0, ({ data }) => setLeaveAction(data.action));
+
+  return (
+    <SetWarningsContext value={setFeatureWarnings}>
+      {children}
+      {leaveAction && (
+        <ConfirmSheet
+          title={`Leave ${deviceName}?`}
+          confirmLabel="Leave"
+          cancelLabel="Stay"
+          onConfirm={() => navigation.dispatch(leaveAction)}
+          onCancel={() => setLeaveAction(null)}
+        >
+          {warnings.map((warning) => (
+            <Banner key={warning} title={warning} />
+          ))}
+        </ConfirmSheet>
+      )}
+    </SetWarningsContext>
+  );
+}
+
+/** While `warning` is not null, leaving the device asks first and shows it. */
+export function useLeaveWarning(warning: string | null): void {
+  const setWarnings = use(SetWarningsContext);
+  if (setWarnings === null) throw new Error('useLeaveWarning was called outside LeaveGuard');
+  useEffect(() => {
+    if (warning === null) return;
+    setWarnings((warnings) => [...warnings, warning]);
+    return () => setWarnings((warnings) => warnings.filter((otherWarning) => otherWarning !== warning));
+  }, [setWarnings, warning]);
+}
