@@ -1,0 +1,108 @@
+import type { Phase } from '../measurement';
+import { averageOtherPhases, PHASES, summarizePoints, type OperatingPoint } from './operatingPoint';
+import {
+  findEpisode,
+  reportFault,
+  reportInconclusive,
+  type Persistence,
+  type RuleContext,
+  type RuleResult,
+} from './rule';
+import { sumDurationS } from './segments';
+import { isFailedStart, isStalled } from './stallRules';
+import { LIGHT_LOAD_CURRENT_PU, LOADED_POWER_FACTOR } from './thresholds';
+
+/** An open phase carries less than this fraction of the other two, allowing for offset and back-feed. */
+const OPEN_PHASE_RATIO = 0.3;
+/** The two remaining phases carry one current in series, so the lower is at least this fraction of the higher. */
+const SERIES_CURRENT_RATIO = 0.6;
+/** An open phase falls below this fraction of its previous current; the sound phase of a short circuit does not. */
+const OPEN_PHASE_FALL_RATIO = 0.6;
+/** When the other two currents rise by less than this, the sensor failed and not the phase. */
+const MIN_REMAINING_RISE_RATIO = 1.12;
+const PRECEDING_SEGMENT_COUNT = 8;
+const PHASE_LOSS_PERSISTENCE: Persistence = { finalS: 0.25, recoveredS: 1, sampleCount: 1 };
+
+/** Signs that a phase which reads zero throughout is open: its voltage differs, or the other two are overloaded. */
+const OPEN_PHASE_VOLTAGE_DEVIATION = 0.04;
+const SINGLE_PHASING_CURRENT_PU = 1.12;
+/** A voltage that sags to this fraction during a start shows that its phase carries current. */
+const CONDUCTING_SAG_RATIO = 0.98;
+const MIN_SINGLE_PHASING_S = 0.25;
+
+/** A healthy unloaded motor shows up to 9%, and sensor gain adds to it. */
+const UNBALANCE_PCT = 12.5;
+const LOADED_UNBALANCE_PCT = 10;
+/** A lower unbalance is a fault when it is `UNBALANCE_RISE_PCT` points above the baseline. */
+const MIN_RISEN_UNBALANCE_PCT = 8;
+const UNBALANCE_RISE_PCT = 5;
+const UNBALANCE_PERSISTENCE: Persistence = { finalS: 0.8, recoveredS: 10, sampleCount: 3 };
+
+function isPhaseOpen({ currentsA }: OperatingPoint, phase: Phase): boolean {
+  const othersA = PHASES.filter((other) => other !== phase).map((other) => currentsA[other]);
+  const [lowerA, higherA] = [Math.min(...othersA), Math.max(...othersA)];
+  return currentsA[phase] < OPEN_PHASE_RATIO * lowerA && lowerA >= SERIES_CURRENT_RATIO * higherA;
+}
+
+function detectLossOfPhase(context: RuleContext, phase: Phase): RuleResult {
+  const { run, start } = context;
+  const episode = findEpisode(run.segments, PHASE_LOSS_PERSISTENCE, (segment) => isPhaseOpen(segment, phase));
+  if (!episode) return null;
+  const finding = { ...reportFault('phase_loss', context, episode), phase };
+  const preceding = start.running.filter(({ startS }) => startS < finding.interval.startS);
+  if (preceding.length === 0) return start.state !== 'stalled' || isFailedStart(run) ? finding : null;
+
+  // The baseline precedes a gradual onset, and the last segments follow a change of load.
+  const references = [context.baseline, summarizePoints(preceding.slice(-PRECEDING_SEGMENT_COUNT))];
+  const { currentsA } = finding.evidence.during;
+  const hasFallen = references.some((before) => currentsA[phase] < OPEN_PHASE_FALL_RATIO * before.currentsA[phase]);
+  const hasRisen = references.some(
+    (before) =>
+      averageOtherPhases(currentsA, phase) >= MIN_REMAINING_RISE_RATIO * averageOtherPhases(before.currentsA, phase),
+  );
+  if (!hasFallen) return reportInconclusive('brief_surge', context, episode);
+  return hasRisen ? finding : reportInconclusive('sensor_conflict', context, episode);
+}
+
+/** One current falls to near zero while the other two rise. */
+export function detectPhaseLoss(context: RuleContext): RuleResult {
+  return PHASES.map((phase) => detectLossOfPhase(context, phase)).find((result) => result !== null) ?? null;
+}
+
+/** A phase that reads zero throughout is open only if something else shows it; it may have no current transformer. */
+export function detectOpenSilentPhase(context: RuleContext): RuleResult {
+  const { run, start, baseline } = context;
+  const phase = run.silentPhase;
+  // A three-phase motor cannot start on two phases.
+  if (!phase || start.state === 'completed' || sumDurationS(run.segments) < MIN_SINGLE_PHASING_S) return null;
+  const finding = { ...reportFault('phase_loss', context, run.segments), phase };
+  const { voltagesV } = finding.evidence.during;
+  const voltageDeviation = Math.abs(voltagesV[phase] / averageOtherPhases(voltagesV, phase) - 1);
+  const hasOpenPhaseVoltage = voltageDeviation >= OPEN_PHASE_VOLTAGE_DEVIATION;
+
+  if (start.state === 'stalled') {
+    const isConducting = !hasOpenPhaseVoltage && voltagesV[phase] <= CONDUCTING_SAG_RATIO * run.idleVoltageV;
+    return isFailedStart(run) && !isConducting ? finding : null;
+  }
+  const currentPu = baseline.meanCurrentA / run.ratedCurrentA;
+  if (hasOpenPhaseVoltage || currentPu >= SINGLE_PHASING_CURRENT_PU) return finding;
+  const isUnverifiable = Number.isNaN(voltageDeviation) && Number.isNaN(currentPu);
+  return isUnverifiable || run.endsInTrip ? reportInconclusive('silent_phase', context, run.segments) : null;
+}
+
+/** The currents diverge and stay apart. */
+export function detectUnbalance(context: RuleContext): RuleResult {
+  const { run, start, baseline } = context;
+  const isLoaded =
+    baseline.powerFactor >= LOADED_POWER_FACTOR || baseline.meanCurrentA > LIGHT_LOAD_CURRENT_PU * run.ratedCurrentA;
+  const initialPct = Math.min(baseline.currentUnbalancePct, summarizePoints(start.running).currentUnbalancePct);
+  const isInitiallyUnbalanced = initialPct >= (isLoaded ? LOADED_UNBALANCE_PCT : UNBALANCE_PCT);
+  const limitPct = Math.max(MIN_RISEN_UNBALANCE_PCT, isInitiallyUnbalanced ? 0 : initialPct + UNBALANCE_RISE_PCT);
+
+  const episode = findEpisode(start.running, UNBALANCE_PERSISTENCE, (segment) => {
+    // The same difference in amperes is a larger percentage of a lower current, as in a dry run.
+    const loadRatio = Math.min(1, segment.meanCurrentA / baseline.meanCurrentA);
+    return segment.currentUnbalancePct * loadRatio >= limitPct && !isStalled(context, segment);
+  });
+  return episode && reportFault('unbalance', context, episode);
+}

@@ -1,0 +1,157 @@
+import type { Phase } from '../measurement';
+import type { Recording } from '../recording';
+import { averageOtherPhases, createOperatingPoint, PHASES } from './operatingPoint';
+import { countSamples, getInterval, type Segment } from './segments';
+import { computeMedian, findFinitePeak } from './statistics';
+
+/** The motor is stopped below this multiple of the rated current. */
+const STOPPED_CURRENT_PU = 0.1;
+/** Without a rated current: an unloaded motor draws more than this fraction of its starting current. */
+const STOPPED_TO_PEAK_RATIO = 0.025;
+/** Without a rated current: a lowest level below this fraction of the peak is the sensors' offset. */
+const MAX_OFFSET_TO_PEAK_RATIO = 0.03;
+const OFFSET_MARGIN_RATIO = 2.5;
+/** Without a rated current: a run that stays below this current is noise. */
+const MIN_RUN_PEAK_A = 0.2;
+const MIN_RUN_TO_PEAK_RATIO = 0.08;
+/** A current whose median change between segments exceeds this fraction is noise. */
+const MAX_JITTER_RATIO = 0.25;
+const MIN_JITTER_SEGMENT_COUNT = 20;
+/** A star-delta starter interrupts the current for less than this. */
+const MAX_CHANGEOVER_S = 0.3;
+/** While the RMS value decays after a stop, each segment is below this fraction of the previous one. */
+const DECAY_RATIO = 0.87;
+/** Even the shortest inrush is sampled when the stopped state was last seen at most this long before. */
+const MAX_START_RESOLUTION_S = 0.26;
+const TRIP_TOLERANCE_S = 1.5;
+/** A phase below this fraction of the other two in all but `MAX_STRAY_SAMPLE_COUNT` samples reads zero throughout. */
+const SILENT_PHASE_RATIO = 0.15;
+const MAX_STRAY_SAMPLE_COUNT = 2;
+
+/** A period in which the motor draws current. */
+export interface Run {
+  segments: Segment[];
+  followsStop: boolean;
+  /** True when the sample rate and the absence of a gap guarantee that an inrush would be visible. */
+  isStartResolved: boolean;
+  endsInStop: boolean;
+  endsInTrip: boolean;
+  /** The voltage with the motor stopped, before the run or else after it; NaN when unknown. */
+  idleVoltageV: number;
+  /** NaN when unknown. */
+  ratedCurrentA: number;
+  /** A phase that reads zero in every run. Its current is NaN in `segments`. */
+  silentPhase: Phase | null;
+}
+
+function getMaxCurrentA({ currentsA }: Segment): number {
+  return Math.max(currentsA.A, currentsA.B, currentsA.C);
+}
+
+function computeStoppedLimitA(levelsA: readonly number[], peakA: number): number {
+  const lowestA = levelsA.reduce((lowest, level) => Math.min(lowest, level), Infinity);
+  const offsetA = lowestA < MAX_OFFSET_TO_PEAK_RATIO * peakA ? lowestA : 0;
+  return Math.max(STOPPED_TO_PEAK_RATIO * peakA, OFFSET_MARGIN_RATIO * offsetA);
+}
+
+function isNoise(segments: readonly Segment[]): boolean {
+  if (segments.length < MIN_JITTER_SEGMENT_COUNT) return false;
+  const changeRatios = segments.map((segment, index) => {
+    const previous = segments[index - 1] ?? segment;
+    const changesA = PHASES.map((phase) => Math.abs(segment.currentsA[phase] - previous.currentsA[phase]));
+    return Math.max(...changesA) / getMaxCurrentA(segment);
+  });
+  return computeMedian(changeRatios) > MAX_JITTER_RATIO;
+}
+
+function findSilentPhase(segments: readonly Segment[]): Phase | null {
+  const isSilent = (phase: Phase): boolean => {
+    const conducting = segments.filter(
+      ({ currentsA }) => currentsA[phase] >= SILENT_PHASE_RATIO * averageOtherPhases(currentsA, phase),
+    );
+    return conducting.length < segments.length / 2 && countSamples(conducting) <= MAX_STRAY_SAMPLE_COUNT;
+  };
+  return PHASES.find(isSilent) ?? null;
+}
+
+function omitPhase(segment: Segment, phase: Phase): Segment {
+  return { ...segment, ...createOperatingPoint({ ...segment, currentsA: { ...segment.currentsA, [phase]: NaN } }) };
+}
+
+function trimDecay(segments: readonly Segment[]): Segment[] {
+  const getCurrentA = (index: number): number => segments[index]?.meanCurrentA ?? NaN;
+  let length = segments.length;
+  while (segments[length - 1]?.sampleCount === 1 && getCurrentA(length - 1) < DECAY_RATIO * getCurrentA(length - 2)) {
+    length--;
+  }
+  return segments.slice(0, length);
+}
+
+interface SegmentGroup {
+  segments: Segment[];
+  stopBefore: Segment[];
+  stopAfter: Segment[];
+}
+
+function groupByStops(segments: readonly Segment[], stoppedLimitA: number): SegmentGroup[] {
+  const groups: SegmentGroup[] = [];
+  let stop: Segment[] = [];
+  for (const segment of segments) {
+    const group = groups.at(-1);
+    if (getMaxCurrentA(segment) <= stoppedLimitA) {
+      stop.push(segment);
+    } else if (group && segment.startS - (stop[0] ?? segment).startS <= MAX_CHANGEOVER_S) {
+      group.segments.push(segment);
+      stop.length = 0;
+    } else {
+      const stopAfter: Segment[] = [];
+      groups.push({ segments: [segment], stopBefore: stop, stopAfter });
+      stop = stopAfter;
+    }
+  }
+  return groups;
+}
+
+function isStartResolved({ segments: [first, second], stopBefore }: SegmentGroup): boolean {
+  const lastStopped = stopBefore.at(-1);
+  if (!lastStopped || !first) return false;
+  const sampleIntervalS = (lastStopped.endS - lastStopped.startS) / lastStopped.sampleCount;
+  const hasGap = lastStopped.endS < first.startS || first.endS < (second?.startS ?? first.endS);
+  return sampleIntervalS <= MAX_START_RESOLUTION_S && !hasGap;
+}
+
+/** Returns the periods of `segments` in which the motor draws current, in time order. */
+export function findRuns(segments: readonly Segment[], recording: Pick<Recording, 'ratedCurrentA' | 'trip'>): Run[] {
+  const ratedCurrentA = recording.ratedCurrentA || NaN;
+  const isRated = !Number.isNaN(ratedCurrentA);
+  const levelsA = segments.map(getMaxCurrentA);
+  const peakA = findFinitePeak(levelsA);
+  const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(levelsA, peakA);
+  const minRunPeakA = isRated ? 0 : Math.max(MIN_RUN_PEAK_A, MIN_RUN_TO_PEAK_RATIO * peakA);
+
+  const groups = groupByStops(segments, stoppedLimitA).filter(
+    (group) => group.segments.some((segment) => getMaxCurrentA(segment) >= minRunPeakA) && !isNoise(group.segments),
+  );
+  const silentPhase = findSilentPhase(groups.flatMap((group) => group.segments));
+  return groups.map((group) => {
+    const { stopBefore, stopAfter } = group;
+    const runSegments = silentPhase ? group.segments.map((segment) => omitPhase(segment, silentPhase)) : group.segments;
+    const endsInStop = stopAfter.length > 0;
+    return {
+      segments: endsInStop ? trimDecay(runSegments) : runSegments,
+      followsStop: stopBefore.length > 0,
+      isStartResolved: isStartResolved(group),
+      endsInStop,
+      endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),
+      idleVoltageV: computeMedian((stopBefore.length > 0 ? stopBefore : stopAfter).map((idle) => idle.meanVoltageV)),
+      ratedCurrentA,
+      silentPhase,
+    };
+  });
+}
+
+/** A recorder's trigger marks the beginning of an event, so `tripS` must also be in the last quarter of the run. */
+function isTripAtEnd(segments: readonly Segment[], tripS: number): boolean {
+  const { startS, endS } = getInterval(segments);
+  return Math.abs(tripS - endS) <= Math.min(TRIP_TOLERANCE_S, (endS - startS) / 4);
+}

@@ -1,0 +1,94 @@
+import { summarizePoints, type OperatingPoint } from './operatingPoint';
+import {
+  findEpisode,
+  reportFault,
+  reportInconclusive,
+  type Persistence,
+  type RuleContext,
+  type RuleResult,
+} from './rule';
+import type { Run } from './runs';
+import { sumDurationS } from './segments';
+import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
+
+/** Without a rated current, a stall is this multiple of the baseline current. */
+const STALL_RISE_RATIO = 3.5;
+/** With a low power factor to confirm it, a stall is this multiple of the rated or the baseline current. */
+const CONFIRMED_STALL_RATIO = 2;
+/** A current above this multiple of the rated or the baseline current is a short circuit. */
+const SHORT_CIRCUIT_CURRENT_PU = 11;
+const SHORT_CIRCUIT_RISE_RATIO = 35;
+const JAM_PERSISTENCE: Persistence = { finalS: 0.35, recoveredS: 5, sampleCount: 1 };
+const SURGE_PERSISTENCE: Persistence = { finalS: 0, recoveredS: Infinity, sampleCount: 2 };
+const UNBALANCED_SURGE_PERSISTENCE: Persistence = { finalS: 0, recoveredS: 0, sampleCount: 3 };
+
+/** A start that is switched off at full current after this long has failed. */
+const MIN_ABORTED_START_S = 1;
+/** A start that the recording leaves unfinished is normal up to this long. */
+const MAX_NORMAL_START_S = 3;
+/** It has failed after this long, unless its current is below `ACCELERATING_RATIO` of its earlier level. */
+const MIN_UNFINISHED_START_S = 4;
+const ACCELERATING_RATIO = 0.88;
+
+/** Returns true when `point` has the current of a locked rotor. */
+export function isStalled({ run, baseline }: RuleContext, { meanCurrentA, powerFactor }: OperatingPoint): boolean {
+  if (powerFactor >= LOADED_POWER_FACTOR) return false;
+  const isRated = !Number.isNaN(run.ratedCurrentA);
+  const ratio = meanCurrentA / (isRated ? run.ratedCurrentA : baseline.meanCurrentA);
+  if (powerFactor < LOW_POWER_FACTOR) return ratio >= CONFIRMED_STALL_RATIO;
+  return ratio >= (isRated ? STALL_CURRENT_PU : STALL_RISE_RATIO);
+}
+
+function isShortCircuit({ run, baseline }: RuleContext, point: OperatingPoint): boolean {
+  if (point.currentUnbalancePct > MAX_STALL_UNBALANCE_PCT) return true;
+  if (point.meanCurrentA === Infinity) return false;
+  return (
+    point.meanCurrentA > SHORT_CIRCUIT_CURRENT_PU * run.ratedCurrentA ||
+    point.meanCurrentA > SHORT_CIRCUIT_RISE_RATIO * baseline.meanCurrentA
+  );
+}
+
+/** Returns true when the starting current of a stalled `run` lasted too long to be a normal start in progress. */
+export function isFailedStart({ segments, endsInStop, endsInTrip }: Run): boolean {
+  const durationS = sumDurationS(segments);
+  if (endsInStop || endsInTrip) return durationS >= MIN_ABORTED_START_S;
+  const earlyCurrentA = summarizePoints(segments.slice(0, Math.ceil(segments.length / 2))).meanCurrentA;
+  const isAccelerating = summarizePoints(segments.slice(-3)).meanCurrentA < ACCELERATING_RATIO * earlyCurrentA;
+  return durationS >= MIN_UNFINISHED_START_S && !isAccelerating;
+}
+
+/** The starting current never falls. */
+export function detectLongStart(context: RuleContext): RuleResult {
+  const { run, start } = context;
+  if (start.state === 'unclear') return reportInconclusive('incomplete_start', context, run.segments);
+  if (start.state !== 'stalled') return null;
+  if (isShortCircuit(context, summarizePoints(run.segments))) {
+    return reportInconclusive('brief_surge', context, run.segments);
+  }
+  if (isFailedStart(run)) return reportFault('long_start', context, run.segments);
+  if (run.endsInStop || run.endsInTrip) return reportInconclusive('brief_surge', context, run.segments);
+  const isNormalSoFar = sumDurationS(run.segments) <= MAX_NORMAL_START_S;
+  return isNormalSoFar ? null : reportInconclusive('incomplete_start', context, run.segments);
+}
+
+/** The current steps from running to that of a locked rotor. */
+export function detectJam(context: RuleContext): RuleResult {
+  const episode = findEpisode(
+    context.start.running,
+    JAM_PERSISTENCE,
+    (segment) => isStalled(context, segment) && !isShortCircuit(context, segment),
+  );
+  return episode && reportFault('jam', context, episode);
+}
+
+/** A high current that is too brief, too high or too unbalanced to be a jam. */
+export function detectSurge(context: RuleContext): RuleResult {
+  const { running } = context.start;
+  const episode =
+    findEpisode(running, SURGE_PERSISTENCE, (segment) => isStalled(context, segment)) ??
+    findEpisode(running, UNBALANCED_SURGE_PERSISTENCE, (segment) => {
+      const meanCurrentA = Math.max(...Object.values(segment.currentsA));
+      return isShortCircuit(context, segment) && isStalled(context, { ...segment, meanCurrentA });
+    });
+  return episode && reportInconclusive('brief_surge', context, episode);
+}

@@ -1,0 +1,127 @@
+import { summarizePoints } from './operatingPoint';
+import type { Run } from './runs';
+import { getInterval, sumDurationS, takeLeading, type Segment } from './segments';
+import { findFinitePeak } from './statistics';
+import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, STALL_CURRENT_PU } from './thresholds';
+
+/** The starting current has fallen when it is below this fraction of its peak, or below `RUNNING_CURRENT_PU`. */
+const FALLEN_TO_PEAK_RATIO = 0.6;
+const RUNNING_CURRENT_PU = 1.3;
+/** The current has settled when it changes by less than this fraction over the settling time. */
+const SETTLED_CHANGE_RATIO = 0.07;
+const MIN_SETTLING_TIME_S = 0.5;
+const SETTLING_TO_ELAPSED_RATIO = 0.25;
+/** A second peak of this ratio, this soon, that falls again is the changeover from star to delta. */
+const CHANGEOVER_RISE_RATIO = 1.4;
+const MAX_CHANGEOVER_DELAY_S = 20;
+const MAX_START_DURATION_S = 60;
+/** The lowest starting current: a third of the direct-on-line current, in star. */
+const MIN_STARTING_CURRENT_PU = 1.5;
+/** A dry run does not divide the current by this much; the end of a start does. */
+const MIN_INRUSH_RATIO = 3.3;
+/** The voltage sag that shows a starting current, with and without a low power factor to confirm it. */
+const CONFIRMED_SAG_RATIO = 0.97;
+const UNCONFIRMED_SAG_RATIO = 0.92;
+/** A direct-on-line current reaches this fraction of its level within `MIN_SETTLING_TIME_S`. */
+const STEP_ONSET_RATIO = 0.7;
+
+/** How a run begins. `unclear` is a short run whose constant current may be a starting or a running current. */
+export interface Start {
+  state: 'absent' | 'completed' | 'stalled' | 'unclear';
+  /** The segments after the start. */
+  running: Segment[];
+  /** NaN unless `state` is `completed`. */
+  peakCurrentA: number;
+}
+
+function isSettled(segments: readonly Segment[], index: number): boolean {
+  const segment = segments[index];
+  if (!segment) return false;
+  const elapsedS = segment.startS - getInterval(segments).startS;
+  const settledS = segment.startS + Math.max(MIN_SETTLING_TIME_S, SETTLING_TO_ELAPSED_RATIO * elapsedS);
+  let laterIndex = index;
+  while (laterIndex < segments.length - 1 && (segments[laterIndex]?.startS ?? NaN) < settledS) laterIndex++;
+  return Math.abs((segments[laterIndex]?.meanCurrentA ?? NaN) / segment.meanCurrentA - 1) <= SETTLED_CHANGE_RATIO;
+}
+
+/** Returns the first index from `fromIndex` at which the current has fallen and settled, or -1. */
+function findFallIndex({ segments, ratedCurrentA }: Run, fromIndex: number): number {
+  const deadlineS = getInterval(segments).startS + MAX_START_DURATION_S;
+  let peakA = 0;
+  return segments.findIndex(({ meanCurrentA, startS }, index) => {
+    if (index < fromIndex || startS > deadlineS) return false;
+    peakA = Math.max(peakA, meanCurrentA);
+    const currentPu = meanCurrentA / ratedCurrentA;
+    const hasFallen = meanCurrentA < FALLEN_TO_PEAK_RATIO * peakA || currentPu <= RUNNING_CURRENT_PU;
+    return hasFallen && !(currentPu >= STALL_CURRENT_PU) && isSettled(segments, index);
+  });
+}
+
+function findStartEndIndex(run: Run): number {
+  const fallIndex = findFallIndex(run, 0);
+  const fallen = run.segments[fallIndex];
+  if (!fallen) return -1;
+  const changeoverIndex = run.segments.findIndex(
+    ({ startS, meanCurrentA }, index) =>
+      index > fallIndex &&
+      startS <= fallen.startS + MAX_CHANGEOVER_DELAY_S &&
+      meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
+      !(meanCurrentA <= RUNNING_CURRENT_PU * run.ratedCurrentA),
+  );
+  return changeoverIndex < 0 ? fallIndex : Math.max(fallIndex, findFallIndex(run, changeoverIndex));
+}
+
+/** Returns true when the fall from `first` to `fallen` is the end of a start, and not a drop of the load. */
+function isInrush(run: Run, first: Segment, fallen: Segment): boolean {
+  if (run.isStartResolved) return true;
+  if (!Number.isNaN(run.ratedCurrentA)) {
+    return run.followsStop || first.meanCurrentA >= MIN_STARTING_CURRENT_PU * run.ratedCurrentA;
+  }
+  if (first.meanCurrentA >= MIN_INRUSH_RATIO * fallen.meanCurrentA) return true;
+  if (first.powerFactor >= LOADED_POWER_FACTOR) return false;
+  return run.followsStop || fallen.powerFactor > first.powerFactor;
+}
+
+/** Classifies a run whose current never falls from a peak. */
+function classifyConstantRun(run: Run, first: Segment): Start['state'] {
+  const level = summarizePoints(run.segments);
+  // A run that the recording joins at a running current is a jam if it stalls later, so its first segment decides.
+  const { meanCurrentA, meanVoltageV, powerFactor } = run.isStartResolved ? level : first;
+  const currentPu = meanCurrentA / run.ratedCurrentA;
+  if (powerFactor >= LOADED_POWER_FACTOR) return 'absent';
+  if (currentPu >= STALL_CURRENT_PU || meanCurrentA === Infinity) return 'stalled';
+
+  const hasLowPowerFactor = powerFactor < LOW_POWER_FACTOR;
+  if (!Number.isNaN(currentPu)) {
+    if (run.followsStop && level.meanCurrentA >= STALL_CURRENT_PU * run.ratedCurrentA) return 'stalled';
+    return currentPu >= MIN_STARTING_CURRENT_PU && (run.isStartResolved || hasLowPowerFactor) ? 'stalled' : 'absent';
+  }
+
+  const isShort = sumDurationS(run.segments) <= MAX_START_DURATION_S;
+  const sagRatio = meanVoltageV / run.idleVoltageV;
+  if (isShort && sagRatio <= (hasLowPowerFactor ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO)) return 'stalled';
+  if (!run.followsStop || !isShort) return 'absent';
+  if (!run.isStartResolved) return hasLowPowerFactor || run.endsInStop ? 'unclear' : 'absent';
+  const onsetPeakA = findFinitePeak(takeLeading(run.segments, MIN_SETTLING_TIME_S).map((early) => early.meanCurrentA));
+  return hasLowPowerFactor || onsetPeakA >= STEP_ONSET_RATIO * meanCurrentA ? 'stalled' : 'unclear';
+}
+
+/** Separates the start of `run` from the running that follows it. */
+export function analyzeStart(run: Run): Start {
+  const { segments } = run;
+  const [first] = segments;
+  if (!first) return { state: 'absent', running: [], peakCurrentA: NaN };
+
+  const endIndex = findStartEndIndex(run);
+  const fallen = segments[endIndex];
+  if (fallen && isInrush(run, first, fallen)) {
+    const peakCurrentA = segments
+      .slice(0, endIndex + 1)
+      .reduce((peak, { meanCurrentA }) => Math.max(peak, meanCurrentA), 0);
+    return { state: 'completed', running: segments.slice(endIndex), peakCurrentA };
+  }
+  const state = classifyConstantRun(run, first);
+  if (state === 'stalled') return { state, running: [], peakCurrentA: NaN };
+  const settledIndex = run.followsStop ? segments.findIndex((_, index) => isSettled(segments, index)) : 0;
+  return { state, running: segments.slice(Math.max(0, settledIndex)), peakCurrentA: NaN };
+}
