@@ -132,6 +132,8 @@ export class BleDeviceLink implements DeviceLink {
         }
       }
       await scope.waitForDelay(CONNECT_RETRY_DELAY_MS);
+      // Android also reports a drop when Bluetooth is switched off.
+      await scope.runOperation(() => this.adapter.ensureReady());
     }
   }
 

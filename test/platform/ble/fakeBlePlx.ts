@@ -40,7 +40,7 @@ export class FakeBlePlx {
   private connectionIndex = 0;
   private readonly scanStartTimesMs: number[] = [];
   private scanTimers: ReturnType<typeof setInterval>[] = [];
-  private cancelPendingConnect: (() => void) | null = null;
+  private failPendingConnect: ((errorCode: number) => void) | null = null;
   private readonly monitors = new Map<string, (errorCode: number) => void>();
 
   readonly module = {
@@ -92,6 +92,7 @@ export class FakeBlePlx {
     if (state === 'PoweredOn') return;
     if (this.scanTimers.length > 0) this.failScan(SCAN_ERROR_CODES[state]!);
     if (this.isConnected) this.dropConnection();
+    this.failPendingConnect?.(isAndroid ? 201 : 102);
   }
 
   failScan(errorCode: number) {
@@ -144,14 +145,14 @@ export class FakeBlePlx {
       const timer = setInterval(() => {
         if (!this.peripheral.isPowered) return;
         clearInterval(timer);
-        this.cancelPendingConnect = null;
+        this.failPendingConnect = null;
         this.isConnected = true;
         resolve({ id: this.peripheral.id, mtu: this.mtu });
       }, this.connectDelayMs);
-      this.cancelPendingConnect = () => {
+      this.failPendingConnect = (errorCode) => {
         clearInterval(timer);
-        this.cancelPendingConnect = null;
-        resolve(rejectWithCode(2));
+        this.failPendingConnect = null;
+        resolve(rejectWithCode(errorCode));
         if (isAndroid) this.emitDisconnection();
       };
     });
@@ -164,8 +165,8 @@ export class FakeBlePlx {
       this.dropConnection();
       return { id: this.peripheral.id };
     }
-    if (this.cancelPendingConnect === null || this.missesCancel) return rejectWithCode(isAndroid ? 205 : 2);
-    this.cancelPendingConnect();
+    if (this.failPendingConnect === null || this.missesCancel) return rejectWithCode(isAndroid ? 205 : 2);
+    this.failPendingConnect(2);
     return isAndroid ? { id: this.peripheral.id } : rejectWithCode(2);
   }
 
