@@ -27,6 +27,9 @@ export interface ComtradeResult {
 const MAX_CFG_BYTES = 1024 * 1024;
 const SNIFF_BYTES = 1024;
 
+/** Some recorders round the trigger time to milliseconds, which can put it after the last sample. */
+const TRIGGER_TOLERANCE_S = 0.001;
+
 /** Returns true when `bytes` start like a CFG file. */
 export function isCfg(bytes: Uint8Array): boolean {
   return findChannelCountsIndex(splitCfgLines(decodeText(bytes.subarray(0, SNIFF_BYTES)))) !== -1;
@@ -96,7 +99,7 @@ function getTrip(config: ComtradeConfig, annotations: Annotations | null, durati
   }
   // A recorder with no trigger repeats the start time, or writes a placeholder date.
   const timeS = roundToNanoseconds(triggerS);
-  return timeS > 0 && timeS <= roundToNanoseconds(durationS) ? { timeS, cause: null } : null;
+  return timeS > 0 && timeS <= durationS + TRIGGER_TOLERANCE_S ? { timeS, cause: null } : null;
 }
 
 function listWarnings(cfgText: string, config: ComtradeConfig, { timestamps, fileRowCount }: RawData): string[] {

@@ -1,7 +1,8 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import type { Recording } from '@/domain/recording';
 
+import { createZip } from '../createZip';
 import { createCheckpoint, scaleCheckpoint, type Checkpoint, type ParseOptions } from '../parseProgress';
 import { ANALOG_OFFSET, getBinaryLayout, MISSING_INT32, TIMESTAMP_OFFSET } from './datLayout';
 import { computePowerOfTen, planExportLayout, type ExportLayout } from './exportLayout';
@@ -53,8 +54,11 @@ export async function writeComtradeZip(
   options: ParseOptions = {},
 ): Promise<Uint8Array> {
   const checkpoint = createCheckpoint(options);
-  const layout = await planExportLayout(recording, scaleCheckpoint(checkpoint, 0, 0.3));
-  const dat = await encodeDat(recording.timesS, layout, scaleCheckpoint(checkpoint, 0.3, 1));
-  const cfg = strToU8(formatCfg(recording, layout));
-  return zipSync({ [`${baseName}.cfg`]: cfg, [`${baseName}.dat`]: dat }, { level: 0 });
+  const layout = await planExportLayout(recording, scaleCheckpoint(checkpoint, 0, 0.1));
+  const dat = await encodeDat(recording.timesS, layout, scaleCheckpoint(checkpoint, 0.1, 0.3));
+  const entries = [
+    { fileName: `${baseName}.cfg`, bytes: strToU8(formatCfg(recording, layout)) },
+    { fileName: `${baseName}.dat`, bytes: dat },
+  ];
+  return createZip(entries, scaleCheckpoint(checkpoint, 0.3, 1));
 }
