@@ -10,6 +10,8 @@ import { discardFile, reconcile } from './reconcile';
 import { findIdByName, insertRow, updateRowName } from './savedFileRows';
 import type { SavedFile } from './schema';
 
+export type FilePaths = Pick<SavedFile, 'path' | 'companionPath'>;
+
 export interface NewFile extends Pick<SavedFile, 'kind' | 'deviceName' | 'deviceSerial' | 'isTrip'> {
   /** Truncated and numbered where it is too long or in use. */
   name: string;
@@ -58,7 +60,7 @@ export class SavedFiles {
   }
 
   /** Rejects with `file_missing` when the main file is gone. A missing companion is returned as null. */
-  async read({ path, companionPath }: SavedFile): Promise<StoredParts> {
+  async read({ path, companionPath }: FilePaths): Promise<StoredParts> {
     const main = await this.readPart(path);
     if (main === null) throw new StorageError('file_missing', `no file at path ${path}`);
     return { main, companion: companionPath === null ? null : await this.readPart(companionPath) };
