@@ -1,0 +1,71 @@
+import type { Type } from 'arktype';
+
+import { FormatError } from '../formatError';
+import { normalizeKeyword, TEXT_MARK, unescapeText } from './textCell';
+import { findUnitConversion, type UnitConversion } from './units';
+
+/** A column that a format defines. */
+export interface Column {
+  name: string;
+  /** The unit of the domain value. A file can use another unit of the same quantity. */
+  unit?: string;
+  /** Present on a column of numbers: the values that it allows, in `unit`. */
+  schema?: Type<number>;
+}
+
+/** A cell of a file's header row. */
+export interface Header {
+  index: number;
+  text: string;
+  name: string;
+  /** Null when the text has no brackets. */
+  unit: string | null;
+  /** The normalized name; null when the cell is marked as text, which never names a `Column`. */
+  keyword: string | null;
+}
+
+/** Captures a name, then a unit in round brackets (which can hold one more pair) or in square brackets. */
+const NAME_AND_UNIT = /^([^]*?) ?(?:[(（]((?:[^()（）]|\([^()]*\))*)[)）]|\[([^[\]]*)\])$/;
+
+/** "IA" and "UA" can only mean A and V, whereas "P" could be in W or kW, and "Time" in s or ms. */
+const IMPLIED_UNITS = ['A', 'V', 'Hz'];
+
+export function formatHeader({ name, unit }: Column): string {
+  return unit === undefined ? name : `${name} (${unit})`;
+}
+
+export function parseHeader(cell: string, index: number): Header {
+  const text = unescapeText(cell);
+  const [, name = text, roundUnit, squareUnit] = NAME_AND_UNIT.exec(text) ?? [];
+  const keyword = cell.trimStart().startsWith(TEXT_MARK) ? null : normalizeKeyword(name);
+  return { index, text, name, unit: roundUnit ?? squareUnit ?? null, keyword };
+}
+
+/** Returns the keywords of the headers that name `column`: "P (kW)" has the first, and "p_kw" the second. */
+export function getColumnKeywords(column: Column): [string, string] {
+  return [normalizeKeyword(column.name), normalizeKeyword(formatHeader(column))];
+}
+
+/** Returns the conversion from the unit of `header` to that of `column`; null when there is none. */
+export function findHeaderConversion(header: Header, column: Column): UnitConversion | null {
+  const { unit = '' } = column;
+  const isUnitInName = header.keyword === normalizeKeyword(formatHeader(column));
+  const impliedUnit = isUnitInName || IMPLIED_UNITS.includes(unit) ? unit : '';
+  return findUnitConversion(header.unit?.trim() ?? impliedUnit, unit);
+}
+
+/** Returns the conversion from the unit of `header` to that of `column`, or throws a `FormatError`. */
+export function getHeaderConversion(header: Header, column: Column): UnitConversion {
+  const conversion = findHeaderConversion(header, column);
+  if (conversion) return conversion;
+  const problem = header.unit === null ? 'has no unit' : 'has a unit that the app cannot convert';
+  throw new FormatError(`Column "${header.text}" ${problem}. The app expects "${formatHeader(column)}".`);
+}
+
+/** Returns every header that names `column`. A fitting unit wins, so "Time (s)" and "Time" can be in one file. */
+export function findHeaders(headers: readonly Header[], column: Column): Header[] {
+  const keywords = getColumnKeywords(column);
+  const matches = headers.filter(({ keyword }) => keyword !== null && keywords.includes(keyword));
+  const unitMatches = matches.filter((header) => findHeaderConversion(header, column) !== null);
+  return unitMatches.length > 0 ? unitMatches : matches;
+}

@@ -1,0 +1,148 @@
+import Papa from 'papaparse';
+
+import { FormatError } from '../formatError';
+import type { Checkpoint } from '../parseProgress';
+import { findHeaders, formatHeader, type Column, type Header } from './header';
+import type { Layout } from './layout';
+
+export interface Row {
+  /** From 1, as in a spreadsheet: title rows and empty rows count. */
+  number: number;
+  cells: string[];
+}
+
+/** The characters parsed between two checkpoints. */
+const SLICE_LENGTH = 32 * 1024;
+const MAX_SLICE_LENGTH = 1024 * 1024;
+
+/** The text of a CSV file, read as a header and data rows. Rows are parsed in slices and never all held at once. */
+export class Table {
+  private readonly headerByColumn = new Map<Column, Header | null>();
+  /** A spreadsheet can omit the empty cells at the end of a row, but only a column of notes can be missing safely. */
+  private readonly minCellCount: number;
+
+  constructor(
+    private readonly text: string,
+    readonly layout: Layout,
+  ) {
+    this.minCellCount = (layout.dataHeaders.at(-1)?.index ?? 0) + 1;
+  }
+
+  get isCommaDelimited(): boolean {
+    return this.layout.delimiter.startsWith(',');
+  }
+
+  /** False when no cell can hold a comma, which rules out decimal commas. */
+  get canHoldCommas(): boolean {
+    return !this.isCommaDelimited || this.text.includes('"');
+  }
+
+  findHeader(column: Column): Header | null {
+    const cachedHeader = this.headerByColumn.get(column);
+    if (cachedHeader !== undefined) return cachedHeader;
+    const [header = null, duplicate] = findHeaders(this.layout.headers, column);
+    if (duplicate) throw new FormatError(`The header has two "${formatHeader(column)}" columns. Remove one of them.`);
+    this.headerByColumn.set(column, header);
+    return header;
+  }
+
+  /** Throws a `FormatError` when the file lacks `column`. */
+  getHeader(column: Column): Header {
+    const header = this.findHeader(column);
+    if (header) return header;
+    const headerTexts = this.layout.headers.map(({ text }) => text).filter((text) => text !== '');
+    const name = column.name.toLowerCase();
+    throw new FormatError(`No ${name} column in header: ${shortenText(headerTexts.join(', '), 120)}`);
+  }
+
+  /** Passes the non-empty data rows to `visitRows` in batches, until it returns a value, which is the result. */
+  async scanRows<Result>(checkpoint: Checkpoint, visitRows: (rows: Row[]) => Result | void): Promise<Result | null> {
+    let rowNumber = 0;
+    for (let start = 0; start < this.text.length;) {
+      const { cellRows, end } = this.parseSlice(start, rowNumber + 1);
+      const rows: Row[] = [];
+      for (const cells of cellRows) {
+        rowNumber += 1;
+        if (rowNumber <= this.layout.headerRowNumber || cells.every(isBlank)) continue;
+        if (cells.length !== this.layout.headers.length) this.assertCellCount(cells, rowNumber);
+        rows.push({ number: rowNumber, cells });
+      }
+      const result = visitRows(rows);
+      if (result !== undefined) return result as Result;
+      start = end;
+      await checkpoint(end / this.text.length);
+    }
+    return null;
+  }
+
+  /** Returns the first non-null result of `infer` for a cell under one of `headers`. */
+  async findInCells<Result>(
+    headers: readonly Header[],
+    infer: (cell: string) => Result | null,
+    checkpoint: Checkpoint,
+  ): Promise<Result | null> {
+    if (headers.length === 0) return null;
+    return this.scanRows(checkpoint, (rows) => {
+      for (const { cells } of rows) {
+        for (const { index } of headers) {
+          const result = infer(cells[index] ?? '');
+          if (result !== null) return result;
+        }
+      }
+      return undefined;
+    });
+  }
+
+  /**
+   * Parses whole rows from `start`. Papa's own chunking copies the remaining text for each chunk, which is quadratic
+   * on Hermes. A slice that ends inside a quoted cell is extended.
+   */
+  private parseSlice(start: number, firstRowNumber: number): { cellRows: string[][]; end: number } {
+    const { delimiter, newline } = this.layout;
+    for (let length = SLICE_LENGTH; ; length *= 2) {
+      const newlineIndex = this.text.indexOf(newline, start + length);
+      const end = newlineIndex === -1 ? this.text.length : newlineIndex + 1;
+      if (end - start > MAX_SLICE_LENGTH) {
+        throw new FormatError(
+          `Row ${firstRowNumber} or a row after it is too long, or has a quote that is not closed.`,
+        );
+      }
+      const { data, errors } = Papa.parse<string[]>(this.text.slice(start, end), { delimiter, newline });
+      const [error] = errors;
+      // Papa reports an empty row after the last newline.
+      if (!error) return { cellRows: newlineIndex === -1 ? data : data.slice(0, -1), end };
+      if (error.code !== 'MissingQuotes' || end === this.text.length) {
+        const rowNumber = firstRowNumber + (error.row ?? 0);
+        throw new FormatError(`Row ${rowNumber} has a quote that is not closed. The file may be cut off.`);
+      }
+    }
+  }
+
+  private assertCellCount(cells: string[], rowNumber: number): void {
+    const columnCount = this.layout.headers.length;
+    const counts = `Row ${rowNumber} has ${cells.length} of the header's ${columnCount} columns`;
+    if (cells.length < this.minCellCount) throw new FormatError(`${counts}. The file may be cut off.`);
+    if (!cells.slice(columnCount).every(isBlank)) {
+      throw new FormatError(`Row ${rowNumber} has ${cells.length} cells, but the header has ${columnCount} columns.`);
+    }
+  }
+}
+
+/** Returns the error for the cell of `row` under `header`. `problem` follows the quoted cell: "is not a number". */
+export function createCellError(row: Row, header: Header, problem: string): FormatError {
+  const cell = row.cells[header.index]?.trim() ?? '';
+  const description = cell === '' ? 'the cell is empty' : `"${shortenText(cell, 40)}" ${problem}`;
+  return new FormatError(`Row ${row.number}, column "${header.text}": ${description}.`);
+}
+
+export function assertHasRows(rowCount: number): void {
+  if (rowCount === 0) throw new FormatError('The file has a header but no rows.');
+}
+
+export function isBlank(cell: string): boolean {
+  return cell.trim() === '';
+}
+
+function shortenText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}
