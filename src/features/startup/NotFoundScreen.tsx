@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 
@@ -7,10 +6,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 
-function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+import { goBack } from './goBack';
 
 export function NotFoundScreen(): ReactElement {
   return (

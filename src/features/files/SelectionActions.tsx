@@ -1,0 +1,34 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import type { SavedFile } from '@/storage/schema';
+import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
+
+import type { FileActions } from './useFileActions';
+
+interface SelectionActionsProps {
+  files: readonly SavedFile[];
+  actions: FileActions;
+}
+
+export function SelectionActions({ files, actions }: SelectionActionsProps): ReactElement {
+  const isEmpty = files.length === 0;
+  const buttonProps = {
+    isDisabled: isEmpty,
+    accessibilityHint: isEmpty ? 'Select at least one file' : undefined,
+    style: BUTTON_ROW_ITEM,
+  };
+  return (
+    <ButtonRow>
+      <Button
+        {...buttonProps}
+        label="Delete"
+        icon={Trash}
+        variant="secondary"
+        onPress={() => actions.confirmDelete(files)}
+      />
+      <Button {...buttonProps} label="Share" icon={Share2} onPress={() => actions.shareFiles(files)} />
+    </ButtonRow>
+  );
+}
