@@ -22,6 +22,14 @@ export class LinkFaults {
     this.getRandom = createRandom(seed);
   }
 
+  get isCorruptingFrames(): boolean {
+    return this.corruptFrameCount > 0;
+  }
+
+  get isLosingResponse(): boolean {
+    return this.lostResponseCommands.length > 0;
+  }
+
   /** Gives the next `frameCount` frames from the device a bad CRC. */
   corruptNextFrames(frameCount: number): void {
     this.corruptFrameCount = frameCount;
@@ -37,6 +45,10 @@ export class LinkFaults {
     this.lostResponseCommands.push(command === undefined ? null : COMMANDS[command]);
   }
 
+  cancelLostResponses(): void {
+    this.lostResponseCommands.length = 0;
+  }
+
   /** Called by the connection once for each request. */
   shouldLoseRequest(command: number): boolean {
     return takeMatch(this.lostRequestCommands, command) || this.getRandom() < this.lossRate;
@@ -47,7 +59,7 @@ export class LinkFaults {
     const isLostResponse = requestCommand !== null && takeMatch(this.lostResponseCommands, requestCommand);
     if (isLostResponse || this.getRandom() < this.lossRate) return null;
     const bitCount = 8 * bytes.length;
-    if (this.corruptFrameCount > 0) {
+    if (this.isCorruptingFrames) {
       this.corruptFrameCount -= 1;
       return flipBit(bytes, bitCount - 1);
     }
