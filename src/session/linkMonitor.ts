@@ -15,13 +15,18 @@ export function monitorLink(link: DeviceLink, { onSilence, onCommunicationErrors
   let validCount = 0;
   let droppedCount = 0;
 
-  const unsubscribeFromFrames = link.onFrame(() => {
+  const restartSilenceTimer = (): void => {
     clearTimeout(silenceTimer);
     silenceTimer = setTimeout(onSilence, SILENCE_TIMEOUT_MS);
+  };
+  const unsubscribeFromFrames = link.onFrame(() => {
+    restartSilenceTimer();
     droppedCount = 0;
     if (++validCount === CONSECUTIVE_FRAME_COUNT) onCommunicationErrors(false);
   });
   const unsubscribeFromDrops = link.onFrameDropped(() => {
+    // A corrupt frame proves that the link is up, so Stop can still reach the device.
+    restartSilenceTimer();
     validCount = 0;
     if (++droppedCount === CONSECUTIVE_FRAME_COUNT) onCommunicationErrors(true);
   });

@@ -15,6 +15,7 @@ interface PollingPeriod {
   pollTimer: ReturnType<typeof setInterval>;
   staleTimer?: ReturnType<typeof setTimeout>;
   isRequestPending: boolean;
+  isPollDue: boolean;
   lastStatusAtMs: number;
 }
 
@@ -25,9 +26,11 @@ export class StatusPoller {
   constructor(private readonly options: StatusPollerOptions) {}
 
   start(): void {
-    this.period ??= {
+    if (this.period !== null) return;
+    this.period = {
       pollTimer: setInterval(() => void this.poll(), POLL_INTERVAL_MS),
       isRequestPending: false,
+      isPollDue: false,
       lastStatusAtMs: -Infinity,
     };
     void this.poll();
@@ -44,10 +47,12 @@ export class StatusPoller {
     if (this.period === null || performance.now() - this.period.lastStatusAtMs > STALE_AFTER_MS) this.options.onStale();
   }
 
-  /** Requests a status now, unless polling is stopped or a request is pending. */
+  /** Requests a status now, or as soon as the pending request settles. Does nothing while polling is stopped. */
   async poll(): Promise<void> {
     const { period } = this;
-    if (period === null || period.isRequestPending) return;
+    if (period === null) return;
+    period.isPollDue = period.isRequestPending;
+    if (period.isRequestPending) return;
     period.isRequestPending = true;
     try {
       const status = await this.options.getStatus();
@@ -62,5 +67,6 @@ export class StatusPoller {
     } finally {
       period.isRequestPending = false;
     }
+    if (period.isPollDue && this.period === period) void this.poll();
   }
 }
