@@ -1,0 +1,20 @@
+import { Dimensions } from 'react-native';
+
+import type { Services } from '@/services/services';
+
+import { IframeChartHost } from './IframeChartHost';
+import type { Simulator } from './simulator/simulator';
+import { browserFileServices } from './storage/browserFileServices';
+
+declare global {
+  interface Window {
+    /** For the browser tests and the developer console. */
+    devHandle: { simulator: Simulator; services: Services; Dimensions: typeof Dimensions };
+  }
+}
+
+export function createServices(simulator: Simulator): Services {
+  const services = { ...browserFileServices, deviceLink: simulator.link, ChartHost: IframeChartHost };
+  window.devHandle = { simulator, services, Dimensions };
+  return services;
+}

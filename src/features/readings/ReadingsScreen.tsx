@@ -1,0 +1,50 @@
+import Save from 'lucide-react-native/icons/save';
+import type { ReactElement } from 'react';
+
+import { useSessionState } from '@/session/SessionContext';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+
+import { DeviceScreen } from '../dashboard/DeviceScreen';
+import { useSaveFile } from '../files/useSaveFile';
+import { getUnmeasuredChannels } from './readings';
+import { ReadingsView } from './ReadingsView';
+
+const STALE_REASON = 'There are no current readings to save.';
+
+export function ReadingsScreen(): ReactElement {
+  const { name, type, serial, firmware } = useSessionState((state) => state.info);
+  const status = useSessionState((state) => state.status);
+  const lastStatus = useSessionState((state) => state.lastStatus);
+  const ratedCurrentA = null;
+  const { saveFile, isSaving } = useSaveFile();
+
+  function saveStatus(): void {
+    if (status === null) return;
+    void saveFile({ kind: 'status', device: { name, type, serial, firmware }, status, ratedCurrentA });
+  }
+
+  return (
+    <DeviceScreen>
+      <ReadingsView
+        status={status}
+        unmeasuredChannels={lastStatus ? getUnmeasuredChannels(lastStatus) : []}
+        ratedCurrentA={ratedCurrentA}
+      />
+      <Button
+        label="Save status"
+        icon={Save}
+        variant="secondary"
+        isLoading={isSaving}
+        isDisabled={status === null}
+        accessibilityHint={status === null ? STALE_REASON : undefined}
+        onPress={saveStatus}
+      />
+      {status === null && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {STALE_REASON}
+        </Text>
+      )}
+    </DeviceScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type { Simulator } from '../../dev/simulator/simulator';
+
+export { expect };
+
+const BUNDLE_TIMEOUT_MS = 150_000;
+
+function isExternalUrl({ protocol, hostname }: URL) {
+  return /^(http|ws)s?:$/.test(protocol) && hostname !== 'localhost';
+}
+
+/** Playwright's `test`. It also fails on an uncaught error, and on a request to any host but localhost. */
+export const test = baseTest.extend<{ guardPage: void }>({
+  guardPage: [
+    async ({ context }, runTest) => {
+      const problems: string[] = [];
+      context.on('weberror', (webError) => problems.push(`uncaught error: ${webError.error().stack}`));
+      await context.route(isExternalUrl, (route) => {
+        problems.push(`external request: ${route.request().url()}`);
+        return route.abort();
+      });
+      // No socket is connected to its server, so Fast Refresh cannot change the page during a test.
+      await context.routeWebSocket(/./, (socket) => {
+        if (isExternalUrl(new URL(socket.url()))) problems.push(`external socket: ${socket.url()}`);
+      });
+
+      await runTest();
+
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/** Loads the dev entry, with a new simulator and empty storage, and waits for the first screen. */
+export async function openApp(page: Page) {
+  await page.goto('/', { timeout: BUNDLE_TIMEOUT_MS });
+  await page.getByRole('heading').first().waitFor({ timeout: BUNDLE_TIMEOUT_MS });
+}
+
+/** Runs `action` inside the page. It cannot use variables of the test: pass them as `argument`. */
+export async function runOnSimulator<Result, Argument>(
+  page: Page,
+  action: (simulator: Simulator, argument: Argument) => Result,
+  argument?: Argument,
+): Promise<Result> {
+  const simulatorHandle = await page.evaluateHandle(() => window.devHandle.simulator);
+  return simulatorHandle.evaluate(action, argument);
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Scans from the device list and connects. It returns on Readings, with the first status displayed. */
+export async function connectToDevice(page: Page, name = 'Well 3 pump') {
+  await pressButton(page, 'Scan');
+  await page.getByText(/^Nearby/).waitFor();
+  await pressButton(page, name);
+  await expect(getButton(page, 'Save status')).toBeEnabled();
+}

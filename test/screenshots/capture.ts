@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import { setFontScale } from './fontScale';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+/** Covers the layout passes and chart redraws that follow a resize or a theme change. */
+const SETTLE_TIME_MS = 150;
+const PAUSE_DELAY_MS = 500;
+
+const LAYOUTS = {
+  small: { width: 320, height: 568, fontScale: 1 },
+  phone: { width: 390, height: 844, fontScale: 1 },
+  'large-text': { width: 390, height: 844, fontScale: 1.5 },
+  tablet: { width: 820, height: 1180, fontScale: 1 },
+  landscape: { width: 844, height: 390, fontScale: 1 },
+};
+
+type LayoutName = keyof typeof LAYOUTS;
+
+const DEFAULT_LAYOUT_NAMES: LayoutName[] = ['phone', 'small', 'large-text', 'tablet'];
+
+/**
+ * Saves the current state as `screenshots/<name>.<layout>.<scheme>.png`, for each layout in light and dark.
+ * The page's timers keep running: see `captureFrozenState` for a state that ends by itself.
+ */
+export async function captureState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
+  const initialViewport = page.viewportSize();
+  await page.mouse.move(0, 0);
+  for (const layoutName of layoutNames) {
+    const { fontScale, ...viewport } = LAYOUTS[layoutName];
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_TIME_MS);
+      if (fontScale !== 1) await setFontScale(page, fontScale);
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${layoutName}.${colorScheme}.png` });
+    }
+    if (fontScale !== 1) await setFontScale(page, 1);
+  }
+  await page.setViewportSize(initialViewport);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Like `captureState`, with the page's timers paused. Call `page.clock.install()` before `openApp`. */
+export async function captureFrozenState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
+  // The clock can pause only at a time in its future.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
+  await captureState(page, name, layoutNames);
+  await page.clock.resume();
+}
