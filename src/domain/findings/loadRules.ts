@@ -13,7 +13,7 @@ import { LIGHT_LOAD_CURRENT_PU, LOW_POWER_FACTOR } from './thresholds';
 
 /** 1.1, less a margin for sensor gain. */
 const OVERLOAD_CURRENT_PU = 1.08;
-const OVERLOAD_PERSISTENCE: Persistence = { finalS: 2, recoveredS: 20, sampleCount: 3 };
+const OVERLOAD_PERSISTENCE: Persistence = { finalS: 2, finalSampleCount: 3, recoveredS: 20 };
 /** Without a rated current: the rise over the baseline that is an overload, and the rise that may be one. */
 const OVERLOAD_RISE_RATIO = 1.4;
 const POSSIBLE_OVERLOAD_RISE_RATIO = 1.27;
@@ -21,6 +21,9 @@ const POSSIBLE_OVERLOAD_RISE_RATIO = 1.27;
 const LOAD_RISE_PERSISTENCE: Persistence = { ...OVERLOAD_PERSISTENCE, recoveredS: Infinity };
 /** A starting current is at most this multiple of the rated current. */
 const MAX_STARTING_CURRENT_PU = 8;
+/** Fractions of the starting current. A rise from below the first to below the second may only be the load coming on. */
+const UNLOADED_TO_START_RATIO = 1 / 12;
+const LOADED_TO_START_RATIO = 1 / 4;
 
 // Fractions of the baseline. The first limit of each pair is a dry run, and the second may be one.
 const DRY_POWER_RATIO = 0.45;
@@ -34,7 +37,7 @@ const DRY_POWER_TO_CURRENT_RATIO = 0.84;
 const MAX_DRY_CURRENT_PU = 0.85;
 /** A current that still falls to this fraction over the last third of the episode is a soft stop. */
 const SOFT_STOP_RATIO = 0.85;
-const DRY_RUN_PERSISTENCE: Persistence = { finalS: 0.8, recoveredS: 20, sampleCount: 3 };
+const DRY_RUN_PERSISTENCE: Persistence = { finalS: 0.8, finalSampleCount: 3, recoveredS: 20 };
 
 /** Returns how much more the power changed than the current, which is the ratio of the power factors. */
 function computePowerToCurrentRatio(point: OperatingPoint, baseline: OperatingPoint): number {
@@ -52,8 +55,14 @@ function detectLoadRise(context: RuleContext): RuleResult {
   if (!episode) return null;
   const finding = reportFault('overload', context, episode);
   const { during } = finding.evidence;
-  const isBelowRated = during.meanCurrentA < start.peakCurrentA / MAX_STARTING_CURRENT_PU;
-  if (isBelowRated && Number.isFinite(start.peakCurrentA)) return null;
+  const startingA = Number.isFinite(start.peakCurrentA) ? start.peakCurrentA : NaN;
+  if (during.meanCurrentA < startingA / MAX_STARTING_CURRENT_PU) return null;
+  if (
+    baseline.meanCurrentA < UNLOADED_TO_START_RATIO * startingA &&
+    during.meanCurrentA < LOADED_TO_START_RATIO * startingA
+  ) {
+    return reportInconclusive('load_rise', context, episode);
+  }
 
   // The power factor rises with the load up to the rated load, and is flat above it.
   const powerFactorRise = Math.max(1, computePowerToCurrentRatio(during, baseline) || 1);

@@ -8,7 +8,7 @@ import {
   type RuleContext,
   type RuleResult,
 } from './rule';
-import { sumDurationS } from './segments';
+import { getSpanS, sumDurationS } from './segments';
 import { isFailedStart, isStalled } from './stallRules';
 import { LIGHT_LOAD_CURRENT_PU, LOADED_POWER_FACTOR } from './thresholds';
 
@@ -21,13 +21,15 @@ const OPEN_PHASE_FALL_RATIO = 0.6;
 /** When the other two currents rise by less than this, the sensor failed and not the phase. */
 const MIN_REMAINING_RISE_RATIO = 1.12;
 const PRECEDING_SEGMENT_COUNT = 8;
-const PHASE_LOSS_PERSISTENCE: Persistence = { finalS: 0.25, recoveredS: 1, sampleCount: 1 };
+const PHASE_LOSS_PERSISTENCE: Persistence = { finalS: 0.25, finalSampleCount: 1, recoveredS: 1 };
 
 /** Signs that a phase which reads zero throughout is open: its voltage differs, or the other two are overloaded. */
 const OPEN_PHASE_VOLTAGE_DEVIATION = 0.04;
 const SINGLE_PHASING_CURRENT_PU = 1.12;
-/** A voltage that sags to this fraction during a start shows that its phase carries current. */
-const CONDUCTING_SAG_RATIO = 0.98;
+/** A voltage that sags to this fraction during a start, equally with the others, suggests that its phase conducts. */
+const CONDUCTING_SAG_RATIO = 0.95;
+const EQUAL_VOLTAGE_DEVIATION = 0.01;
+const MIN_TWO_PHASE_START_S = 1.5;
 const MIN_SINGLE_PHASING_S = 0.25;
 
 /** A healthy unloaded motor shows up to 9%, and sensor gain adds to it. */
@@ -36,7 +38,7 @@ const LOADED_UNBALANCE_PCT = 10;
 /** A lower unbalance is a fault when it is `UNBALANCE_RISE_PCT` points above the baseline. */
 const MIN_RISEN_UNBALANCE_PCT = 8;
 const UNBALANCE_RISE_PCT = 5;
-const UNBALANCE_PERSISTENCE: Persistence = { finalS: 0.8, recoveredS: 10, sampleCount: 3 };
+const UNBALANCE_PERSISTENCE: Persistence = { finalS: 0.8, finalSampleCount: 3, recoveredS: 10 };
 
 function isPhaseOpen({ currentsA }: OperatingPoint, phase: Phase): boolean {
   const othersA = PHASES.filter((other) => other !== phase).map((other) => currentsA[other]);
@@ -81,8 +83,11 @@ export function detectOpenSilentPhase(context: RuleContext): RuleResult {
   const hasOpenPhaseVoltage = voltageDeviation >= OPEN_PHASE_VOLTAGE_DEVIATION;
 
   if (start.state === 'stalled') {
-    const isConducting = !hasOpenPhaseVoltage && voltagesV[phase] <= CONDUCTING_SAG_RATIO * run.idleVoltageV;
-    return isFailedStart(run) && !isConducting ? finding : null;
+    if (getSpanS(run.segments) < MIN_TWO_PHASE_START_S && !isFailedStart(run)) return null;
+    const isConducting =
+      voltageDeviation < EQUAL_VOLTAGE_DEVIATION && voltagesV[phase] <= CONDUCTING_SAG_RATIO * run.idleVoltageV;
+    const isOpen = hasOpenPhaseVoltage || (isFailedStart(run) && !isConducting);
+    return isOpen ? finding : reportInconclusive('silent_phase', context, run.segments);
   }
   const currentPu = baseline.meanCurrentA / run.ratedCurrentA;
   if (hasOpenPhaseVoltage || currentPu >= SINGLE_PHASING_CURRENT_PU) return finding;

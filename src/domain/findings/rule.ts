@@ -14,6 +14,7 @@ import type { Start } from './start';
 /** An episode continues across an interruption up to this long, or up to this fraction of its duration so far. */
 const MAX_INTERRUPTION_S = 0.4;
 const MAX_INTERRUPTION_RATIO = 0.2;
+const MIN_RECOVERED_SAMPLE_COUNT = 3;
 
 export interface RuleContext {
   run: Run;
@@ -28,9 +29,9 @@ export type RuleResult = FaultFinding | InconclusiveFinding | null;
 export interface Persistence {
   /** For an episode that lasts to the end of the run. */
   finalS: number;
+  finalSampleCount: number;
   /** For an episode from which the motor recovers. */
   recoveredS: number;
-  sampleCount: number;
 }
 
 /** Returns true when an episode over `interval` is still in progress at `timeS`. */
@@ -60,8 +61,9 @@ export function findEpisode(
 
   const { endS } = getInterval(segments);
   const isPersistent = (episode: Segment[]): boolean =>
-    countSamples(episode) >= persistence.sampleCount &&
-    sumDurationS(episode) >= (continuesTo(getInterval(episode), endS) ? persistence.finalS : persistence.recoveredS);
+    continuesTo(getInterval(episode), endS)
+      ? sumDurationS(episode) >= persistence.finalS && countSamples(episode) >= persistence.finalSampleCount
+      : sumDurationS(episode) >= persistence.recoveredS && countSamples(episode) >= MIN_RECOVERED_SAMPLE_COUNT;
   return episodes.filter(isPersistent).at(-1) ?? null;
 }
 

@@ -1,8 +1,9 @@
-import type { Phase } from '../measurement';
+import { OVER_RANGE, type Phase } from '../measurement';
 import type { Recording } from '../recording';
-import { averageOtherPhases, createOperatingPoint, PHASES } from './operatingPoint';
+import { averageOtherPhases, createOperatingPoint, mapPhases, PHASES } from './operatingPoint';
 import { countSamples, getInterval, type Segment } from './segments';
 import { computeMedian, findFinitePeak } from './statistics';
+import { LOADED_POWER_FACTOR } from './thresholds';
 
 /** The motor is stopped below this multiple of the rated current. */
 const STOPPED_CURRENT_PU = 0.1;
@@ -23,6 +24,12 @@ const MAX_CHANGEOVER_S = 0.3;
 const DECAY_RATIO = 0.87;
 /** Even the shortest inrush is sampled when the stopped state was last seen at most this long before. */
 const MAX_START_RESOLUTION_S = 0.26;
+/** A recording begins in a soft start when each of its first two changes is a rise within these ratios. */
+const MIN_RAMP_RATIO = 1.06;
+const MAX_RAMP_RATIO = 1.4;
+const MAX_RAMP_S = 2;
+/** When one phase is over range, a phase above this fraction of the peak is taken to be at the limit too. */
+const NEAR_RANGE_RATIO = 0.5;
 const TRIP_TOLERANCE_S = 1.5;
 /** A phase below this fraction of the other two in all but `MAX_STRAY_SAMPLE_COUNT` samples reads zero throughout. */
 const SILENT_PHASE_RATIO = 0.15;
@@ -78,6 +85,19 @@ function omitPhase(segment: Segment, phase: Phase): Segment {
   return { ...segment, ...createOperatingPoint({ ...segment, currentsA: { ...segment.currentsA, [phase]: NaN } }) };
 }
 
+function saturatePhases(segment: Segment, limitA: number): Segment {
+  if (segment.meanCurrentA !== OVER_RANGE) return segment;
+  const currentsA = mapPhases((phase) => (segment.currentsA[phase] > limitA ? OVER_RANGE : segment.currentsA[phase]));
+  return { ...segment, currentsA };
+}
+
+function beginsInRamp([first, second, third]: readonly Segment[]): boolean {
+  if (!first || !second || !third || third.startS - first.startS > MAX_RAMP_S) return false;
+  const isStep = first.sampleCount > 1 && second.meanCurrentA > MAX_RAMP_RATIO * first.meanCurrentA;
+  const hasRisen = (from: Segment, to: Segment): boolean => to.meanCurrentA >= MIN_RAMP_RATIO * from.meanCurrentA;
+  return !isStep && hasRisen(first, second) && hasRisen(second, third) && !(first.powerFactor >= LOADED_POWER_FACTOR);
+}
+
 function trimDecay(segments: readonly Segment[]): Segment[] {
   const getCurrentA = (index: number): number => segments[index]?.meanCurrentA ?? NaN;
   let length = segments.length;
@@ -112,9 +132,10 @@ function groupByStops(segments: readonly Segment[], stoppedLimitA: number): Segm
   return groups;
 }
 
-function isStartResolved({ segments: [first, second], stopBefore }: SegmentGroup): boolean {
+function isStartResolved({ segments, stopBefore }: SegmentGroup): boolean {
+  const [first, second] = segments;
   const lastStopped = stopBefore.at(-1);
-  if (!lastStopped || !first) return false;
+  if (!lastStopped || !first) return beginsInRamp(segments);
   const sampleIntervalS = (lastStopped.endS - lastStopped.startS) / lastStopped.sampleCount;
   const hasGap = lastStopped.endS < first.startS || first.endS < (second?.startS ?? first.endS);
   return sampleIntervalS <= MAX_START_RESOLUTION_S && !hasGap;
@@ -129,7 +150,9 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
   const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(levelsA, peakA);
   const minRunPeakA = isRated ? 0 : Math.max(MIN_RUN_PEAK_A, MIN_RUN_TO_PEAK_RATIO * peakA);
 
-  const groups = groupByStops(segments, stoppedLimitA).filter(
+  const nearRangeA = Math.max(NEAR_RANGE_RATIO * peakA, stoppedLimitA);
+  const saturated = segments.map((segment) => saturatePhases(segment, nearRangeA));
+  const groups = groupByStops(saturated, stoppedLimitA).filter(
     (group) => group.segments.some((segment) => getMaxCurrentA(segment) >= minRunPeakA) && !isNoise(group.segments),
   );
   const silentPhase = findSilentPhase(groups.flatMap((group) => group.segments));
@@ -139,7 +162,7 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
     const endsInStop = stopAfter.length > 0;
     return {
       segments: endsInStop ? trimDecay(runSegments) : runSegments,
-      followsStop: stopBefore.length > 0,
+      followsStop: stopBefore.length > 0 || beginsInRamp(runSegments),
       isStartResolved: isStartResolved(group),
       endsInStop,
       endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),

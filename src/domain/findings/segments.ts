@@ -99,6 +99,11 @@ export function getInterval(segments: readonly Segment[]): { startS: number; end
   return { startS: segments[0]?.startS ?? NaN, endS: segments.at(-1)?.endS ?? NaN };
 }
 
+export function getSpanS(segments: readonly Segment[]): number {
+  const { startS, endS } = getInterval(segments);
+  return endS - startS;
+}
+
 /** Returns the time that `segments` cover, without the gaps between them. */
 export function sumDurationS(segments: readonly Segment[]): number {
   return segments.reduce((sum, { startS, endS }) => sum + endS - startS, 0);

@@ -8,19 +8,21 @@ import {
   type RuleResult,
 } from './rule';
 import type { Run } from './runs';
-import { sumDurationS } from './segments';
+import { getSpanS } from './segments';
 import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
 
 /** Without a rated current, a stall is this multiple of the baseline current. */
 const STALL_RISE_RATIO = 3.5;
 /** With a low power factor to confirm it, a stall is this multiple of the rated or the baseline current. */
 const CONFIRMED_STALL_RATIO = 2;
+/** A locked rotor draws at least this fraction of the recorded starting current. */
+const MIN_STALL_TO_START_RATIO = 0.35;
 /** A current above this multiple of the rated or the baseline current is a short circuit. */
 const SHORT_CIRCUIT_CURRENT_PU = 11;
 const SHORT_CIRCUIT_RISE_RATIO = 35;
-const JAM_PERSISTENCE: Persistence = { finalS: 0.35, recoveredS: 5, sampleCount: 1 };
-const SURGE_PERSISTENCE: Persistence = { finalS: 0, recoveredS: Infinity, sampleCount: 2 };
-const UNBALANCED_SURGE_PERSISTENCE: Persistence = { finalS: 0, recoveredS: 0, sampleCount: 3 };
+const JAM_PERSISTENCE: Persistence = { finalS: 0.35, finalSampleCount: 1, recoveredS: 5 };
+const SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 2, recoveredS: Infinity };
+const UNBALANCED_SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 3, recoveredS: 0 };
 
 /** A start that is switched off at full current after this long has failed. */
 const MIN_ABORTED_START_S = 1;
@@ -31,8 +33,12 @@ const MIN_UNFINISHED_START_S = 4;
 const ACCELERATING_RATIO = 0.88;
 
 /** Returns true when `point` has the current of a locked rotor. */
-export function isStalled({ run, baseline }: RuleContext, { meanCurrentA, powerFactor }: OperatingPoint): boolean {
+export function isStalled(
+  { run, start, baseline }: RuleContext,
+  { meanCurrentA, powerFactor }: OperatingPoint,
+): boolean {
   if (powerFactor >= LOADED_POWER_FACTOR) return false;
+  if (Number.isFinite(start.peakCurrentA) && meanCurrentA < MIN_STALL_TO_START_RATIO * start.peakCurrentA) return false;
   const isRated = !Number.isNaN(run.ratedCurrentA);
   const ratio = meanCurrentA / (isRated ? run.ratedCurrentA : baseline.meanCurrentA);
   if (powerFactor < LOW_POWER_FACTOR) return ratio >= CONFIRMED_STALL_RATIO;
@@ -50,7 +56,7 @@ function isShortCircuit({ run, baseline }: RuleContext, point: OperatingPoint): 
 
 /** Returns true when the starting current of a stalled `run` lasted too long to be a normal start in progress. */
 export function isFailedStart({ segments, endsInStop, endsInTrip }: Run): boolean {
-  const durationS = sumDurationS(segments);
+  const durationS = getSpanS(segments);
   if (endsInStop || endsInTrip) return durationS >= MIN_ABORTED_START_S;
   const earlyCurrentA = summarizePoints(segments.slice(0, Math.ceil(segments.length / 2))).meanCurrentA;
   const isAccelerating = summarizePoints(segments.slice(-3)).meanCurrentA < ACCELERATING_RATIO * earlyCurrentA;
@@ -65,9 +71,9 @@ export function detectLongStart(context: RuleContext): RuleResult {
   if (isShortCircuit(context, summarizePoints(run.segments))) {
     return reportInconclusive('brief_surge', context, run.segments);
   }
-  if (isFailedStart(run)) return reportFault('long_start', context, run.segments);
+  if (isFailedStart(run) && !run.silentPhase) return reportFault('long_start', context, run.segments);
   if (run.endsInStop || run.endsInTrip) return reportInconclusive('brief_surge', context, run.segments);
-  const isNormalSoFar = sumDurationS(run.segments) <= MAX_NORMAL_START_S;
+  const isNormalSoFar = getSpanS(run.segments) <= MAX_NORMAL_START_S;
   return isNormalSoFar ? null : reportInconclusive('incomplete_start', context, run.segments);
 }
 

@@ -2,7 +2,7 @@ import { summarizePoints } from './operatingPoint';
 import type { Run } from './runs';
 import { getInterval, sumDurationS, takeLeading, type Segment } from './segments';
 import { findFinitePeak } from './statistics';
-import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, STALL_CURRENT_PU } from './thresholds';
+import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
 
 /** The starting current has fallen when it is below this fraction of its peak, or below `RUNNING_CURRENT_PU`. */
 const FALLEN_TO_PEAK_RATIO = 0.6;
@@ -14,7 +14,13 @@ const SETTLING_TO_ELAPSED_RATIO = 0.25;
 /** A second peak of this ratio, this soon, that falls again is the changeover from star to delta. */
 const CHANGEOVER_RISE_RATIO = 1.4;
 const MAX_CHANGEOVER_DELAY_S = 20;
-const MAX_START_DURATION_S = 60;
+/** After the changeover, the current has fallen when it is within this multiple of its level in star. */
+const CHANGEOVER_RETURN_RATIO = 1.15;
+const MAX_START_DURATION_S = 120;
+/** A current that stays constant for longer than this is a running current: a locked rotor would have tripped. */
+const MAX_STALL_DURATION_S = 45;
+/** After a stop, a constant current above the overload range is a starting current. */
+const MAX_OVERLOAD_CURRENT_PU = 2.05;
 /** The lowest starting current: a third of the direct-on-line current, in star. */
 const MIN_STARTING_CURRENT_PU = 1.5;
 /** A dry run does not divide the current by this much; the end of a start does. */
@@ -44,21 +50,23 @@ function isSettled(segments: readonly Segment[], index: number): boolean {
   return Math.abs((segments[laterIndex]?.meanCurrentA ?? NaN) / segment.meanCurrentA - 1) <= SETTLED_CHANGE_RATIO;
 }
 
-/** Returns the first index from `fromIndex` at which the current has fallen and settled, or -1. */
-function findFallIndex({ segments, ratedCurrentA }: Run, fromIndex: number): number {
+/** Returns the first index from `fromIndex` at which the current has settled below its peak or `runningLimitA`, or -1. */
+function findFallIndex({ segments, ratedCurrentA }: Run, fromIndex: number, runningLimitA: number): number {
   const deadlineS = getInterval(segments).startS + MAX_START_DURATION_S;
   let peakA = 0;
-  return segments.findIndex(({ meanCurrentA, startS }, index) => {
+  return segments.findIndex(({ meanCurrentA, currentUnbalancePct, startS }, index) => {
     if (index < fromIndex || startS > deadlineS) return false;
-    peakA = Math.max(peakA, meanCurrentA);
+    // A spike on one phase is not the peak.
+    if (!(currentUnbalancePct > MAX_STALL_UNBALANCE_PCT) || index === fromIndex) peakA = Math.max(peakA, meanCurrentA);
     const currentPu = meanCurrentA / ratedCurrentA;
-    const hasFallen = meanCurrentA < FALLEN_TO_PEAK_RATIO * peakA || currentPu <= RUNNING_CURRENT_PU;
+    const hasFallen = meanCurrentA < FALLEN_TO_PEAK_RATIO * peakA || meanCurrentA <= runningLimitA;
     return hasFallen && !(currentPu >= STALL_CURRENT_PU) && isSettled(segments, index);
   });
 }
 
 function findStartEndIndex(run: Run): number {
-  const fallIndex = findFallIndex(run, 0);
+  const runningLimitA = RUNNING_CURRENT_PU * run.ratedCurrentA;
+  const fallIndex = findFallIndex(run, 0, runningLimitA);
   const fallen = run.segments[fallIndex];
   if (!fallen) return -1;
   const changeoverIndex = run.segments.findIndex(
@@ -66,9 +74,11 @@ function findStartEndIndex(run: Run): number {
       index > fallIndex &&
       startS <= fallen.startS + MAX_CHANGEOVER_DELAY_S &&
       meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
-      !(meanCurrentA <= RUNNING_CURRENT_PU * run.ratedCurrentA),
+      !(meanCurrentA <= runningLimitA),
   );
-  return changeoverIndex < 0 ? fallIndex : Math.max(fallIndex, findFallIndex(run, changeoverIndex));
+  if (changeoverIndex < 0) return fallIndex;
+  const returnLimitA = Math.max(runningLimitA || 0, CHANGEOVER_RETURN_RATIO * fallen.meanCurrentA);
+  return Math.max(fallIndex, findFallIndex(run, changeoverIndex, returnLimitA));
 }
 
 /** Returns true when the fall from `first` to `fallen` is the end of a start, and not a drop of the load. */
@@ -86,22 +96,23 @@ function isInrush(run: Run, first: Segment, fallen: Segment): boolean {
 function classifyConstantRun(run: Run, first: Segment): Start['state'] {
   const level = summarizePoints(run.segments);
   // A run that the recording joins at a running current is a jam if it stalls later, so its first segment decides.
-  const { meanCurrentA, meanVoltageV, powerFactor } = run.isStartResolved ? level : first;
+  const { meanCurrentA, powerFactor } = run.isStartResolved ? level : first;
   const currentPu = meanCurrentA / run.ratedCurrentA;
   if (powerFactor >= LOADED_POWER_FACTOR) return 'absent';
   if (currentPu >= STALL_CURRENT_PU || meanCurrentA === Infinity) return 'stalled';
 
   const hasLowPowerFactor = powerFactor < LOW_POWER_FACTOR;
   if (!Number.isNaN(currentPu)) {
-    if (run.followsStop && level.meanCurrentA >= STALL_CURRENT_PU * run.ratedCurrentA) return 'stalled';
+    if (run.followsStop && level.meanCurrentA > MAX_OVERLOAD_CURRENT_PU * run.ratedCurrentA) return 'stalled';
     return currentPu >= MIN_STARTING_CURRENT_PU && (run.isStartResolved || hasLowPowerFactor) ? 'stalled' : 'absent';
   }
 
-  const isShort = sumDurationS(run.segments) <= MAX_START_DURATION_S;
-  const sagRatio = meanVoltageV / run.idleVoltageV;
+  const isShort = sumDurationS(run.segments) <= MAX_STALL_DURATION_S;
+  const nextToStop = run.followsStop ? level : summarizePoints(run.segments.slice(-3));
+  const sagRatio = nextToStop.meanVoltageV / run.idleVoltageV;
   if (isShort && sagRatio <= (hasLowPowerFactor ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO)) return 'stalled';
   if (!run.followsStop || !isShort) return 'absent';
-  if (!run.isStartResolved) return hasLowPowerFactor || run.endsInStop ? 'unclear' : 'absent';
+  if (!run.isStartResolved) return 'unclear';
   const onsetPeakA = findFinitePeak(takeLeading(run.segments, MIN_SETTLING_TIME_S).map((early) => early.meanCurrentA));
   return hasLowPowerFactor || onsetPeakA >= STEP_ONSET_RATIO * meanCurrentA ? 'stalled' : 'unclear';
 }

@@ -1,5 +1,6 @@
 /** Returns the lower median of the `values` that are not NaN, or NaN when there are none. */
 export function computeMedian(values: readonly number[]): number {
+  if (values.length === 1) return values[0] ?? NaN;
   const sorted = values.filter((value) => !Number.isNaN(value)).sort((a, b) => (a === b ? 0 : a - b));
   return sorted[Math.floor((sorted.length - 1) / 2)] ?? NaN;
 }

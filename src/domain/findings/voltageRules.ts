@@ -16,8 +16,8 @@ const OVERVOLTAGE_RATIO = 1.065;
 const DEAD_VOLTAGE_RATIO = 0.3;
 /** The motor's own running current does not pull the voltage below this fraction of its idle value. */
 const MIN_RUNNING_TO_IDLE_RATIO = 0.9;
-const UNDERVOLTAGE_PERSISTENCE: Persistence = { finalS: 0.5, recoveredS: 10, sampleCount: 2 };
-const OVERVOLTAGE_PERSISTENCE: Persistence = { finalS: 0.25, recoveredS: 10, sampleCount: 2 };
+const UNDERVOLTAGE_PERSISTENCE: Persistence = { finalS: 0.5, finalSampleCount: 2, recoveredS: 10 };
+const OVERVOLTAGE_PERSISTENCE: Persistence = { finalS: 0.25, finalSampleCount: 2, recoveredS: 10 };
 /** A low voltage raises the current by at most this margin over the inverse square of the voltage ratio. */
 const CURRENT_RISE_MARGIN = 1.15;
 const ONSET_DURATION_S = 0.3;
