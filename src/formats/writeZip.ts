@@ -6,8 +6,13 @@ import type { ZipEntry } from './readZip';
 
 const SLICE_BYTES = 16 * 1024;
 
+interface ZipOptions extends ParseOptions {
+  /** False for data that compresses too little to be worth the time. */
+  isCompressed?: boolean;
+}
+
 /** Returns a zip of `entries`, whose file names must be unique. Rejects with a `CancelledError` once aborted. */
-export async function writeZip(entries: readonly ZipEntry[], options?: ParseOptions): Promise<Uint8Array> {
+export async function writeZip(entries: readonly ZipEntry[], options: ZipOptions = {}): Promise<Uint8Array> {
   const checkpoint = createCheckpoint(options);
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -16,7 +21,7 @@ export async function writeZip(entries: readonly ZipEntry[], options?: ParseOpti
   });
   for (const [index, { fileName, bytes }] of entries.entries()) {
     // The fastest level, because the phone compresses in JavaScript.
-    const file = new ZipDeflate(fileName, { level: 1 });
+    const file = new ZipDeflate(fileName, { level: options.isCompressed === false ? 0 : 1 });
     zip.add(file);
     for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
       file.push(bytes.subarray(start, start + SLICE_BYTES));

@@ -2,8 +2,8 @@ import { strToU8 } from 'fflate';
 
 import type { Recording } from '@/domain/recording';
 
-import { createZip } from '../createZip';
 import { createCheckpoint, scaleCheckpoint, type Checkpoint, type ParseOptions } from '../parseProgress';
+import { writeZip } from '../writeZip';
 import { ANALOG_OFFSET, getBinaryLayout, MISSING_INT32, TIMESTAMP_OFFSET } from './datLayout';
 import { computePowerOfTen, planExportLayout, type ExportLayout } from './exportLayout';
 import { formatCfg } from './formatCfg';
@@ -54,11 +54,15 @@ export async function writeComtradeZip(
   options: ParseOptions = {},
 ): Promise<Uint8Array> {
   const checkpoint = createCheckpoint(options);
-  const layout = await planExportLayout(recording, scaleCheckpoint(checkpoint, 0, 0.1));
-  const dat = await encodeDat(recording.timesS, layout, scaleCheckpoint(checkpoint, 0.1, 0.3));
+  const layout = await planExportLayout(recording, scaleCheckpoint(checkpoint, 0, 0.2));
+  const dat = await encodeDat(recording.timesS, layout, scaleCheckpoint(checkpoint, 0.2, 0.5));
   const entries = [
     { fileName: `${baseName}.cfg`, bytes: strToU8(formatCfg(recording, layout)) },
     { fileName: `${baseName}.dat`, bytes: dat },
   ];
-  return createZip(entries, scaleCheckpoint(checkpoint, 0.3, 1));
+  return writeZip(entries, {
+    signal: options.signal,
+    onProgress: (fraction) => options.onProgress?.(0.5 + fraction / 2),
+    isCompressed: false,
+  });
 }
