@@ -248,6 +248,17 @@ describe('disconnect', () => {
     expect(outcome.status).toBe('resolved');
   });
 
+  test('delays the next connect until the native disconnect has finished', async () => {
+    const fixture = createBleFixture();
+    await connectToDevice(fixture);
+    fixture.native.module.cancelDeviceConnection.mockImplementationOnce(() => waitForDelay(1000));
+
+    startConnect(fixture);
+    await advanceTime(900);
+
+    expect(fixture.native.module.connectToDevice).toHaveBeenCalledTimes(1);
+  });
+
   test('cancels the native connection once when called twice', async () => {
     const fixture = createBleFixture();
     await connectToDevice(fixture);
