@@ -5,6 +5,7 @@ import { use, type ReactElement } from 'react';
 import type { Services } from '@/services/services';
 import { ServicesProvider } from '@/services/ServicesProvider';
 
+import { SimulatorPanel } from './panel/SimulatorPanel';
 import type { Simulator } from './simulator/simulator';
 
 const routeContext = require.context('../src/app');
@@ -18,6 +19,7 @@ export function DevApp({ simulator, servicesPromise }: DevAppProps): ReactElemen
   return (
     <ServicesProvider services={use(servicesPromise)}>
       <ExpoRoot context={routeContext} />
+      <SimulatorPanel simulator={simulator} />
     </ServicesProvider>
   );
 }
