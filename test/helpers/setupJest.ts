@@ -20,3 +20,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 70 }),
 }));
+
+// With Node's Buffer in scope, @exodus/bytes takes Expo's UTF-8-only TextDecoder for Node's and fails to load. Hermes
+// has no Buffer, so loading the library without it also selects the code that runs on a phone.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
