@@ -6,6 +6,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 /** Covers the layout passes and chart redraws that follow a resize or a theme change. */
 const SETTLE_TIME_MS = 150;
 const PAUSE_DELAY_MS = 500;
+const HIDE_SIMULATOR_HANDLE_CSS = '[aria-label="Open simulator panel"] { display: none !important; }';
 
 const LAYOUTS = {
   small: { width: 320, height: 568, fontScale: 1 },
@@ -33,7 +34,10 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_TIME_MS);
       if (fontScale !== 1) await setFontScale(page, fontScale);
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${layoutName}.${colorScheme}.png` });
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}.${layoutName}.${colorScheme}.png`,
+        style: HIDE_SIMULATOR_HANDLE_CSS,
+      });
     }
     if (fontScale !== 1) await setFontScale(page, 1);
   }
