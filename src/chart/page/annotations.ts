@@ -17,8 +17,7 @@ function createTimeLine({ panes }: Scene, timeS: number, color: string): ChartEl
   return [createLine({ x, y: first.top }, { x, y: last.top + last.height }, color, 1.5)];
 }
 
-/** Returns the shaded interval, which lies beneath the traces. */
-export function createShading({ config: { shadedRangeS, colors }, panes }: Scene): ChartElement[] {
+function createShading({ config: { shadedRangeS, colors }, panes }: Scene): ChartElement[] {
   const first = panes[0]?.frame;
   const last = panes[panes.length - 1]?.frame;
   if (!shadedRangeS || !first || !last) return [];
@@ -28,7 +27,7 @@ export function createShading({ config: { shadedRangeS, colors }, panes }: Scene
   return [{ type: 'rect', shape, style: { fill: colors.alarm, opacity: 0.11 } }];
 }
 
-function createMarker(scene: Scene): ChartElement[] {
+function createMarkerLabel(scene: Scene): ChartElement[] {
   const { marker, colors, fontScale } = scene.config;
   const frame = scene.panes[0]?.frame;
   if (!marker || !frame || !isWithinRange(marker.timeS, frame.timeRangeS)) return [];
@@ -38,7 +37,6 @@ function createMarker(scene: Scene): ChartElement[] {
   const x = convertTimeToX(frame, marker.timeS);
   const isBesideTitle = x > MARGIN_PX + titleWidth;
   return [
-    ...createTimeLine(scene, marker.timeS, colors.alarm),
     createText({
       x: isBesideTitle ? Math.min(x, maxX) : x + 4,
       y: isBesideTitle ? frame.top - TITLE_GAP_PX : frame.top + 14 * fontScale,
@@ -84,10 +82,10 @@ function createReferenceLine({ config: { colors, fontScale } }: Scene, { pane, f
   ];
 }
 
-function createCursor(scene: Scene, sampleIndex: number): ChartElement[] {
+function createCursorDots(scene: Scene, sampleIndex: number): ChartElement[] {
   const { data, config, panes } = scene;
   const timeS = data.timesS[sampleIndex] ?? NaN;
-  const dots = panes.flatMap(({ pane, frame }) =>
+  return panes.flatMap(({ pane, frame }) =>
     pane.series.flatMap(({ channelIndex, color }): ChartElement[] => {
       const cy = convertValueToY(frame, data.channels.get(channelIndex)?.values[sampleIndex] ?? NaN);
       if (!isWithinRange(timeS, frame.timeRangeS) || !isWithinRange(cy, [frame.top, frame.top + frame.height]))
@@ -96,14 +94,26 @@ function createCursor(scene: Scene, sampleIndex: number): ChartElement[] {
       return [{ type: 'circle', shape: { cx: convertTimeToX(frame, timeS), cy, r: 4.5 }, style }];
     }),
   );
-  return [...createTimeLine(scene, timeS, config.colors.cursor), ...dots];
+}
+
+/** Returns everything that lies beneath the traces. A vertical line above them would hide a one-sample peak. */
+export function createBackground(scene: Scene, cursorTimesS: readonly number[]): ChartElement[] {
+  const { marker, colors } = scene.config;
+  const { timesS } = scene.data;
+  return [
+    ...createShading(scene),
+    ...(marker ? createTimeLine(scene, marker.timeS, colors.alarm) : []),
+    ...findCursorIndexes(timesS, cursorTimesS).flatMap((index) =>
+      createTimeLine(scene, timesS[index] ?? NaN, colors.cursor),
+    ),
+  ];
 }
 
 /** Returns everything that lies above the traces. */
 export function createAnnotations(scene: Scene, cursorTimesS: readonly number[]): ChartElement[] {
   return [
     ...scene.panes.flatMap((pane) => [createTitle(scene, pane), ...createReferenceLine(scene, pane)]),
-    ...createMarker(scene),
-    ...findCursorIndexes(scene.data.timesS, cursorTimesS).flatMap((index) => createCursor(scene, index)),
+    ...createMarkerLabel(scene),
+    ...findCursorIndexes(scene.data.timesS, cursorTimesS).flatMap((index) => createCursorDots(scene, index)),
   ];
 }

@@ -3,19 +3,19 @@ import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 
 import type { ChartConfig, ChartView, PaneFrame } from '../messages';
-import { createAnnotations, createShading } from './annotations';
+import { createAnnotations, createBackground } from './annotations';
 import { FONT_FAMILY, FONT_SIZE_PX, type ChartElement } from './elements';
 import { createBuckets } from './reduceChannel';
 import { convertTimeToX } from './scale';
-import { getMaxValueTickCount, type Scene } from './scene';
+import { DIGIT_WIDTH_PX, getMaxValueTickCount, MARGIN_PX, type Scene } from './scene';
 import { createTimeTicks, createValueTicks, type Tick } from './ticks';
 import { createTraces } from './traces';
 
 type ChartOption = ComposeOption<CustomSeriesOption | GridComponentOption>;
-type AxisOption = Extract<NonNullable<ChartOption['yAxis']>, { type?: 'value' }>;
+type AxisOption = Omit<Extract<NonNullable<ChartOption['yAxis']>, { type?: 'value' }>, 'mainType'>;
 
-/** The room that the label "Now" and half of its neighbour need, at a font scale of 1. */
-const NOW_LABEL_CLEARANCE_PX = 48;
+/** Half of the label "Now" and a gap, at a font scale of 1. */
+const NOW_LABEL_CLEARANCE_PX = 20;
 
 function createAxis(gridIndex: number, ticks: readonly Tick[], { colors, fontScale }: ChartConfig): AxisOption {
   const customValues = ticks.map(({ value }) => value);
@@ -39,12 +39,11 @@ function createAxis(gridIndex: number, ticks: readonly Tick[], { colors, fontSca
 function createTimeAxisTicks({ live, timeAxis, fontScale }: ChartConfig, frame: PaneFrame, view: ChartView): Tick[] {
   const right = frame.left + frame.width;
   const isFollowingNow = live !== null && !live.isStale && view.zoom === null;
-  // A label is centred on its tick, so one at the right edge would be cut off.
-  const longLabelClearancePx = isFollowingNow ? NOW_LABEL_CLEARANCE_PX * fontScale : 0;
-  const ticks = createTimeTicks(frame.timeRangeS, timeAxis, frame.width / fontScale).filter(
-    ({ value, label }) =>
-      right - convertTimeToX(frame, value) >= Math.max(longLabelClearancePx, 3.7 * label.length * fontScale - 14),
-  );
+  const ticks = createTimeTicks(frame.timeRangeS, timeAxis, frame.width / fontScale).filter(({ value, label }) => {
+    // A label is centred on its tick, and must stay clear of "Now" and of the edge of the page.
+    const labelRight = convertTimeToX(frame, value) + (label.length * DIGIT_WIDTH_PX * fontScale) / 2;
+    return labelRight <= right + (isFollowingNow ? -NOW_LABEL_CLEARANCE_PX * fontScale : MARGIN_PX);
+  });
   return isFollowingNow ? [...ticks, { value: frame.timeRangeS[1], label: 'Now' }] : ticks;
 }
 
@@ -85,7 +84,7 @@ export function createOption(scene: Scene, view: ChartView): ChartOption {
       max: valueRange[1],
     })),
     series: [
-      createLayer('shading', 1, createShading(scene)),
+      createLayer('background', 1, createBackground(scene, view.cursorTimesS)),
       ...panes.map((pane, index) => ({
         ...createLayer(`traces ${index}`, 2, createTraces(pane, data, buckets)),
         coordinateSystem: 'cartesian2d',

@@ -34,7 +34,7 @@ export const MARGIN_PX = 16;
 // These three are multiplied by the font scale.
 const TITLE_HEIGHT_PX = 26;
 const TIME_AXIS_HEIGHT_PX = 30;
-const DIGIT_WIDTH_PX = 7.5;
+export const DIGIT_WIDTH_PX = 7.5;
 
 /** The share of the height that the first pane gets, relative to each other pane. */
 const FIRST_PANE_WEIGHT = 1.5;
@@ -43,6 +43,9 @@ const MIN_LIVE_SPAN_S = 30;
 
 /** As a fraction of the magnitude. Keeps the noise of a steady voltage from filling its pane. */
 const MIN_RELATIVE_SPAN = 0.08;
+
+/** Leaves room for the label above the line. */
+const REFERENCE_LINE_HEADROOM = 1.2;
 
 // Fractions of the span.
 const VALUE_PADDING = 0.06;
@@ -63,7 +66,7 @@ function measurePane(pane: Pane, data: PageData): Omit<ScenePane, 'frame'> {
   const statistics = pane.series.flatMap(({ channelIndex }) => data.channels.get(channelIndex)?.getStatistics() ?? []);
   const isOverRange = statistics.some((entry) => entry.isOverRange);
   const values = statistics.flatMap(({ min, max, count }) => (count > 0 ? [min, max] : []));
-  if (pane.referenceLine) values.push(pane.referenceLine.value);
+  if (pane.referenceLine) values.push(REFERENCE_LINE_HEADROOM * pane.referenceLine.value);
   if (pane.includesZero || values.length === 0) values.push(0);
 
   const min = Math.min(...values);

@@ -3,17 +3,32 @@ import type { ChartElement } from './elements';
 import { reduceChannel, type Bucket, type EnvelopePoint } from './reduceChannel';
 import { convertTimeToX, convertValueToY } from './scale';
 import type { PageData, ScenePane } from './scene';
+import type { Point } from './zoom';
 
-const HALF_LINE_WIDTH_PX = 0.85;
+const HALF_LINE_WIDTH_PX = 0.75;
 
 /**
- * Returns the outline of the envelope as a polygon: along the maxima, then back along the minima. Filling it is several
- * times faster than stroking a line through the same points.
+ * Returns the outer side of the stroke that a square pen draws along `points`. `offset` is half of the pen's width:
+ * positive for an upper edge that runs to the right, negative for a lower edge that runs to the left.
  */
+function offsetEdge(points: readonly Point[], offset: number): number[][] {
+  const vertices: number[][] = [];
+  let incomingShift = -offset;
+  points.forEach(({ x, y }, index) => {
+    const movesOutward = ((points[index + 1]?.y ?? y) - y) * offset < 0;
+    const outgoingShift = movesOutward ? -offset : offset;
+    vertices.push([x + incomingShift, y - offset]);
+    if (outgoingShift !== incomingShift) vertices.push([x + outgoingShift, y - offset]);
+    incomingShift = outgoingShift;
+  });
+  return vertices;
+}
+
+/** Returns a polygon along the maxima and back along the minima. Filling it is faster than stroking a line. */
 function createOutline(frame: PaneFrame, run: readonly EnvelopePoint[]): number[][] {
-  const upper = run.map(({ timeS, max }) => [convertTimeToX(frame, timeS), convertValueToY(frame, max)]);
-  const lower = run.map(({ timeS, min }) => [convertTimeToX(frame, timeS), convertValueToY(frame, min)]);
-  return [...upper, ...lower.reverse()];
+  const maxima = run.map(({ timeS, max }) => ({ x: convertTimeToX(frame, timeS), y: convertValueToY(frame, max) }));
+  const minima = run.map(({ timeS, min }) => ({ x: convertTimeToX(frame, timeS), y: convertValueToY(frame, min) }));
+  return [...offsetEdge(maxima, HALF_LINE_WIDTH_PX), ...offsetEdge(minima.reverse(), -HALF_LINE_WIDTH_PX)];
 }
 
 export function createTraces({ pane, frame }: ScenePane, data: PageData, buckets: readonly Bucket[]): ChartElement[] {
@@ -23,7 +38,7 @@ export function createTraces({ pane, frame }: ScenePane, data: PageData, buckets
     return reduceChannel(channel, buckets).map((run) => ({
       type: 'polygon',
       shape: { points: createOutline(frame, run) },
-      style: { fill: color, stroke: color, lineWidth: 2 * HALF_LINE_WIDTH_PX, lineJoin: 'bevel' },
+      style: { fill: color },
     }));
   });
 }

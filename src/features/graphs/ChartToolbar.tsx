@@ -1,0 +1,136 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
+import Scan from 'lucide-react-native/icons/scan';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { createStyles, OPACITY, RADII, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import type { CursorHeading } from './cursorReadout';
+
+// Widths of the toolbar at a font scale of 1.
+const MIN_WIDTH_WITH_BUTTON_TEXT = 320;
+const MIN_WIDTH_IN_ONE_ROW = 240;
+
+interface ToolButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  showsLabel?: boolean;
+  isHighlighted?: boolean;
+  /** Makes the button a switch. */
+  isChecked?: boolean;
+  /** Disables the button. */
+  disabledReason?: string;
+}
+
+function ToolButton({
+  icon,
+  label,
+  onPress,
+  showsLabel,
+  isChecked,
+  isHighlighted = isChecked,
+  disabledReason,
+}: ToolButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isHighlighted ? 'accent' : 'textSecondary';
+  const isDisabled = disabledReason !== undefined;
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={disabledReason}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.pill, isHighlighted && styles.highlightedPill, isDisabled && styles.disabled]}>
+        <Icon icon={icon} color={color} size={18} />
+        {showsLabel && (
+          <Text variant="label" color={color}>
+            {label}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChartToolbarProps {
+  heading: CursorHeading;
+  hasSecondCursor: boolean;
+  onToggleSecondCursor: () => void;
+  /** A live chart returns to "Now" where another resets its zoom. */
+  isLive: boolean;
+  canReset: boolean;
+  onReset: () => void;
+  /** Null in full screen, which its header leaves. */
+  onEnterFullScreen: (() => void) | null;
+}
+
+export function ChartToolbar(props: ChartToolbarProps): ReactElement {
+  const { heading, hasSecondCursor, onToggleSecondCursor, isLive, canReset, onReset, onEnterFullScreen } = props;
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const isStacked = width / fontScale < MIN_WIDTH_IN_ONE_ROW;
+  const idleReason = isLive ? 'The chart already follows the newest values' : 'The chart is not zoomed';
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <Text variant="bodyStrong" isTabular style={!isStacked && styles.title}>
+          {heading.title}
+        </Text>
+        <View style={[styles.row, !isStacked && styles.trailingButtons]}>
+          <ToolButton
+            icon={isLive ? ArrowRightToLine : Scan}
+            label={isLive ? 'Now' : 'Reset zoom'}
+            showsLabel={width / fontScale >= MIN_WIDTH_WITH_BUTTON_TEXT}
+            isHighlighted={canReset}
+            disabledReason={canReset ? undefined : idleReason}
+            onPress={onReset}
+          />
+          <ToolButton
+            icon={RulerDimensionLine}
+            label="Second cursor"
+            isChecked={hasSecondCursor}
+            onPress={onToggleSecondCursor}
+          />
+          {onEnterFullScreen && <ToolButton icon={Maximize2} label="Full screen" onPress={onEnterFullScreen} />}
+        </View>
+      </View>
+      {heading.caption !== null && (
+        <Text variant="caption" color="textSecondary" isTabular>
+          {heading.caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stack: { flexDirection: 'column-reverse' },
+  title: { flex: 1 },
+  // Aligns the last pill, not its touch target, with the card's padding.
+  trailingButtons: { marginRight: -SPACING.sm },
+  target: { alignItems: 'center', paddingHorizontal: SPACING.xs },
+  pill: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  highlightedPill: { backgroundColor: colors.accentTint },
+  disabled: { opacity: OPACITY.disabled },
+}));

@@ -1,0 +1,72 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/ui/Screen';
+import { useIsSheetCovered } from '@/ui/SheetHost';
+import { createStyles, SPACING } from '@/ui/theme';
+
+const PANEL_WIDTH = 252;
+
+interface FullScreenLayoutProps {
+  header: ReactNode;
+  chart: ReactNode;
+  /** Scrolls beside the chart, or below it in portrait. */
+  panel: ReactNode;
+  onExit: () => void;
+}
+
+/** Covers the screen and its tabs. It renders in the root `SheetHost`, so that the confirmation of Stop opens above it. */
+export function FullScreenLayout(props: FullScreenLayoutProps): ReactElement {
+  return (
+    <Portal>
+      <FullScreenOverlay {...props} />
+    </Portal>
+  );
+}
+
+function FullScreenOverlay({ header, chart, panel, onExit }: FullScreenLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isCovered = useIsSheetCovered();
+  const isLandscape = width > height;
+
+  const handleBackPress = useEffectEvent(() => {
+    onExit();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onExit}
+      style={StyleSheet.absoluteFill}
+    >
+      <Screen header={header} isScrollable={false} isFullWidth>
+        <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+          <View style={styles.chart}>{chart}</View>
+          <ScrollView
+            style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+            contentContainerStyle={styles.panelContent}
+          >
+            {panel}
+          </ScrollView>
+        </View>
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  body: { flex: 1, backgroundColor: colors.surface },
+  landscapeBody: { flexDirection: 'row' },
+  chart: { flex: 1 },
+  sidePanel: { flexGrow: 0, width: PANEL_WIDTH, maxWidth: '45%', borderLeftWidth: 1, borderColor: colors.border },
+  bottomPanel: { flexGrow: 0, maxHeight: '40%', borderTopWidth: 1, borderColor: colors.border },
+  panelContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+}));

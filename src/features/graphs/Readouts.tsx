@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatSeriesValue, getMinMeanMax, type ChartSeries } from '@/chart/chartSeries';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme';
+
+/** The mean advance of a character of the `label` variant. */
+const CHARACTER_WIDTH = 8.2;
+
+const MAX_COLUMN_COUNT = 3;
+
+/** Three columns of the largest values still fit a small phone at this scale. */
+const MAX_TABLE_FONT_SCALE = 1.15;
+
+function getLongestLabelLength(series: ChartSeries): number {
+  const { min, max } = getMinMeanMax(series.statistics.getStatistics());
+  return series.name.length + 1 + Math.max(...[min, max].map((value) => formatSeriesValue(series, value).length));
+}
+
+interface SampleReadoutProps {
+  series: readonly ChartSeries[];
+  /** Null shows a dash for every value. */
+  sampleIndex: number | null;
+}
+
+/** The legend, with each channel's value. Its columns fit the widest values, so it keeps its size as they change. */
+export function SampleReadout({ series, sampleIndex }: SampleReadoutProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const cellWidth = Math.max(...series.map(getLongestLabelLength)) * CHARACTER_WIDTH * fontScale;
+  const columnCount = Math.min(Math.max(Math.floor(width / cellWidth), 1), MAX_COLUMN_COUNT);
+  return (
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {series.map((entry) => {
+        const label = formatSeriesValue(entry, entry.values[sampleIndex ?? -1] ?? NaN);
+        return (
+          <View
+            key={entry.index}
+            accessible
+            aria-label={`${entry.name} ${label}`}
+            style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+          >
+            <Text variant="label" color={entry.color} numberOfLines={1} style={styles.name}>
+              {entry.name}
+            </Text>
+            <Text variant="label" isTabular>
+              {label}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+interface RangeReadoutProps {
+  series: readonly ChartSeries[];
+  firstIndex: number;
+  /** Inclusive. */
+  lastIndex: number;
+}
+
+/** The minimum, mean and maximum of each channel between two cursors. */
+export function RangeReadout({ series, firstIndex, lastIndex }: RangeReadoutProps): ReactElement {
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE };
+  return (
+    <View style={styles.table}>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.rowName} />
+        {['Min', 'Mean', 'Max'].map((heading) => (
+          <Text
+            key={heading}
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            style={styles.rowValue}
+            {...textProps}
+          >
+            {heading}
+          </Text>
+        ))}
+      </View>
+      {series.map((entry) => {
+        const { min, mean, max } = getMinMeanMax(entry.statistics.getStatistics(firstIndex, lastIndex + 1));
+        const labels = [min, mean, max].map((value) => formatSeriesValue(entry, value));
+        return (
+          <View
+            key={entry.index}
+            accessible
+            aria-label={`${entry.name} minimum ${labels[0]}, mean ${labels[1]}, maximum ${labels[2]}`}
+            style={styles.row}
+          >
+            <Text variant="captionStrong" color={entry.color} style={styles.rowName} {...textProps}>
+              {entry.name}
+            </Text>
+            {labels.map((label, column) => (
+              <Text key={column} variant="captionStrong" isTabular align="right" style={styles.rowValue} {...textProps}>
+                {label}
+              </Text>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  cell: { flexDirection: 'row', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  table: { gap: 2 },
+  row: { flexDirection: 'row' },
+  rowName: { flex: 1, minWidth: 24 },
+  // A value grows at the expense of the name, and is never cut.
+  rowValue: { minWidth: '27%', flexShrink: 0, paddingLeft: SPACING.xs },
+});
