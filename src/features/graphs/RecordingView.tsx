@@ -10,6 +10,7 @@ import { findCursorIndexes } from '@/chart/sampleIndex';
 import { selectTimeAxis } from '@/chart/timeAxis';
 import type { Recording } from '@/domain/recording';
 import { convertToRms } from '@/domain/rms';
+import { markWaveformGaps } from '@/domain/waveformGaps';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { SPACING, type ColorName } from '@/ui/theme';
@@ -75,7 +76,10 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
     cursorTimesS: isLive ? [] : [selectInitialCursorTime(source, shadedInterval)],
   }));
 
-  const recording = useMemo(() => (signal === 'rms' ? convertToRms(source) : source), [source, signal]);
+  const recording = useMemo(
+    () => (signal === 'rms' ? convertToRms(source) : markWaveformGaps(source)),
+    [source, signal],
+  );
   const channels = useMemo(() => classifyChannels(recording.channels), [recording]);
   const selectedIndexes = useMemo(() => chosenIndexes ?? selectDefaultChannels(channels), [chosenIndexes, channels]);
   const series = useMemo(

@@ -4,8 +4,8 @@ import { isAlternatingUnit, MIN_SAMPLES_PER_CYCLE } from '@/domain/rms';
 const NOMINAL_FREQUENCIES_HZ = [50, 60];
 const FREQUENCY_TOLERANCE_HZ = 4;
 
-/** Bounds the work on a long record. */
-const MAX_INSPECTED_VALUES = 200_000;
+/** Bounds the work on a long record, which is done without yielding. */
+const MAX_INSPECTED_VALUES = 40_000;
 
 /** A swing counts from this fraction of the channel's peak, which keeps noise out. */
 const SWING_THRESHOLD = 0.1;
@@ -71,5 +71,8 @@ export function detectWaveformFrequency(
   if (frequencyHz === null) return null;
   const maxSpanS = 2 / (frequencyHz * MIN_SAMPLES_PER_CYCLE);
   // Two consecutive intervals, because a single short one can be timestamp jitter.
-  return timesS.some((timeS, row) => (timesS[row + 2] ?? Infinity) - timeS <= maxSpanS) ? frequencyHz : null;
+  const isDense = timesS
+    .subarray(0, MAX_INSPECTED_VALUES)
+    .some((timeS, row) => (timesS[row + 2] ?? Infinity) - timeS <= maxSpanS);
+  return isDense ? frequencyHz : null;
 }
