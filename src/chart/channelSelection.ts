@@ -61,7 +61,7 @@ function findMainChannels(channels: readonly ChartChannel[], group: ChannelGroup
   const members = channels.filter((channel) => channel.group === group);
   const phaseChannels = (['A', 'B', 'C'] as const).flatMap((phase) => {
     const candidates = members.filter(({ role }) => role.phase === phase);
-    return candidates.find(hasSignal) ?? candidates.slice(0, 1);
+    return candidates.length > 1 ? (candidates.find(hasSignal) ?? candidates.slice(0, 1)) : candidates;
   });
   return phaseChannels.length > 0 ? phaseChannels : members.slice(0, DEFAULT_CHANNELS_PER_GROUP);
 }

@@ -6,7 +6,7 @@ import { WebViewChartHost } from '@/platform/WebViewChartHost';
 const mockPostMessage = jest.fn();
 
 jest.mock('react-native-webview', () => {
-  const { createElement, useImperativeHandle } = require('react');
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
   function WebView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
     return createElement('WebView', { testID: 'web-view', ...props });

@@ -14,10 +14,17 @@ import { createTraces } from './traces';
 type ChartOption = ComposeOption<CustomSeriesOption | GridComponentOption>;
 type AxisOption = Omit<Extract<NonNullable<ChartOption['yAxis']>, { type?: 'value' }>, 'mainType'>;
 
-/** Half of the label "Now" and a gap, at a font scale of 1. */
-const NOW_LABEL_CLEARANCE_PX = 20;
+const NOW_LABEL = 'Now';
 
-function createAxis(gridIndex: number, ticks: readonly Tick[], { colors, fontScale }: ChartConfig): AxisOption {
+/** The label "Now" and a gap, at a font scale of 1. */
+const NOW_LABEL_CLEARANCE_PX = 32;
+
+function createAxis(
+  gridIndex: number,
+  ticks: readonly Tick[],
+  { colors, fontScale }: ChartConfig,
+  lastLabelAlign: 'center' | 'right',
+): AxisOption {
   const customValues = ticks.map(({ value }) => value);
   return {
     type: 'value',
@@ -28,6 +35,7 @@ function createAxis(gridIndex: number, ticks: readonly Tick[], { colors, fontSca
     axisLabel: {
       customValues,
       formatter: (value: number) => ticks.find((tick) => tick.value === value)?.label ?? '',
+      alignMaxLabel: lastLabelAlign,
       color: colors.label,
       fontFamily: FONT_FAMILY,
       fontSize: FONT_SIZE_PX * fontScale,
@@ -44,7 +52,7 @@ function createTimeAxisTicks({ live, timeAxis, fontScale }: ChartConfig, frame: 
     const labelRight = convertTimeToX(frame, value) + (label.length * DIGIT_WIDTH_PX * fontScale) / 2;
     return labelRight <= right + (isFollowingNow ? -NOW_LABEL_CLEARANCE_PX * fontScale : MARGIN_PX);
   });
-  return isFollowingNow ? [...ticks, { value: frame.timeRangeS[1], label: 'Now' }] : ticks;
+  return isFollowingNow ? [...ticks, { value: frame.timeRangeS[1], label: NOW_LABEL }] : ticks;
 }
 
 /** Returns a series that draws `children`, whose coordinates are CSS pixels of the page. */
@@ -70,8 +78,9 @@ export function createOption(scene: Scene, view: ChartView): ChartOption {
     grid: frames.map(({ left, top, width, height }) => ({ left, top, width, height, outerBoundsMode: 'none' })),
     xAxis: frames.map((frame, index) => {
       const isLast = index === frames.length - 1;
+      const ticks = isLast ? createTimeAxisTicks(config, frame, view) : [];
       return {
-        ...createAxis(index, isLast ? createTimeAxisTicks(config, frame, view) : [], config),
+        ...createAxis(index, ticks, config, ticks[ticks.length - 1]?.label === NOW_LABEL ? 'right' : 'center'),
         show: isLast,
         min: frame.timeRangeS[0],
         max: frame.timeRangeS[1],
@@ -79,7 +88,12 @@ export function createOption(scene: Scene, view: ChartView): ChartOption {
       };
     }),
     yAxis: frames.map(({ valueRange, height }, index) => ({
-      ...createAxis(index, createValueTicks(valueRange, getMaxValueTickCount(height, config.fontScale)), config),
+      ...createAxis(
+        index,
+        createValueTicks(valueRange, getMaxValueTickCount(height, config.fontScale)),
+        config,
+        'right',
+      ),
       min: valueRange[0],
       max: valueRange[1],
     })),

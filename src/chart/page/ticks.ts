@@ -23,7 +23,8 @@ const CLOCK_STEPS_S = [
 
 /** The room for a time label and the space beside it, at a font scale of 1. */
 const RELATIVE_LABEL_WIDTH_PX = 56;
-const CLOCK_LABEL_WIDTH_PX = 72;
+const CLOCK_LABEL_WIDTH_PX = 64;
+const DECIMAL_LABEL_RATIO = 1.45;
 
 /** Returns the smallest of 1, 2 or 5 times a power of ten that is at least `minStep`. */
 function roundUpStep(minStep: number): number {
@@ -68,7 +69,9 @@ function formatClockTick(timestamp: Timestamp, stepS: number): string {
 
 function createClockTicks([startS, endS]: Range, origin: Timestamp, maxCount: number): Tick[] {
   const originS = getWallClockMs(origin) / 1000;
-  const stepS = roundUpClockStep((endS - startS) / maxCount);
+  const minStepS = (endS - startS) / maxCount;
+  // Decimals make a label longer.
+  const stepS = roundUpClockStep(minStepS < 1 ? DECIMAL_LABEL_RATIO * minStepS : minStepS);
   return listMultiples([startS + originS, endS + originS], stepS)
     .map((wallClockS) => wallClockS - originS)
     .map((value) => ({ value, label: formatClockTick(getTimestampAt(origin, value), stepS) }));

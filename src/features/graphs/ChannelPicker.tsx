@@ -45,8 +45,8 @@ function listGroups(channels: readonly ChartChannel[]): { group: ChannelGroup; m
   })).filter(({ members }) => members.length > 0);
 }
 
-/** A chip for each group of channels, and a sheet that lists every channel. */
-export function ChannelPicker(props: ChannelPickerProps): ReactElement {
+/** A chip for each group of channels, and a sheet that lists every channel. The chips scroll unless `isWrapping`. */
+export function ChannelPicker({ isWrapping, ...props }: ChannelPickerProps & { isWrapping: boolean }): ReactElement {
   const { channels, selectedIndexes, onChange } = props;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selected = getSelectedChannels(channels, selectedIndexes);
@@ -62,24 +62,28 @@ export function ChannelPicker(props: ChannelPickerProps): ReactElement {
     onChange(selected.filter((channel) => channel.group !== group).map(({ index }) => index));
   }
 
+  const chips = listGroups(channels).map(({ group }) => {
+    const isShown = selected.some((channel) => channel.group === group);
+    return (
+      <Chip
+        key={group}
+        role="checkbox"
+        label={GROUP_LABELS[group]}
+        isSelected={isShown}
+        onPress={() => (isShown ? hideGroup(group) : showGroup(group))}
+      />
+    );
+  });
+
   return (
-    <View style={styles.picker}>
-      <View style={styles.chips}>
-        <ChipRow>
-          {listGroups(channels).map(({ group }) => {
-            const isShown = selected.some((channel) => channel.group === group);
-            return (
-              <Chip
-                key={group}
-                role="checkbox"
-                label={GROUP_LABELS[group]}
-                isSelected={isShown}
-                onPress={() => (isShown ? hideGroup(group) : showGroup(group))}
-              />
-            );
-          })}
-        </ChipRow>
-      </View>
+    <View style={[styles.picker, isWrapping && styles.wrappingPicker]}>
+      {isWrapping ? (
+        chips
+      ) : (
+        <View style={styles.chips}>
+          <ChipRow>{chips}</ChipRow>
+        </View>
+      )}
       <IconButton icon={ListChecks} label="Choose channels" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <ChannelSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </View>
@@ -134,6 +138,7 @@ function ChannelSheet({
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  wrappingPicker: { flexWrap: 'wrap', columnGap: 6 },
   // `ChipRow` extends over 16 of padding on each side, and ends where the button starts.
   chips: { flex: 1, paddingRight: SPACING.lg },
 });

@@ -8,14 +8,14 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { createStyles, OPACITY, RADII, SPACING } from '@/ui/theme';
+import { createStyles, OPACITY, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import type { CursorHeading } from './cursorReadout';
 
-// Widths of the toolbar at a font scale of 1.
+// Widths at a font scale of 1.
 const MIN_WIDTH_WITH_BUTTON_TEXT = 320;
-const MIN_WIDTH_IN_ONE_ROW = 240;
+const MIN_TITLE_WIDTH = 104;
 
 interface ToolButtonProps {
   icon: LucideIcon;
@@ -80,7 +80,8 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const isStacked = width / fontScale < MIN_WIDTH_IN_ONE_ROW;
+  const buttonCount = onEnterFullScreen ? 3 : 2;
+  const isStacked = width - buttonCount * SIZES.touchTarget < MIN_TITLE_WIDTH * fontScale;
   const idleReason = isLive ? 'The chart already follows the newest values' : 'The chart is not zoomed';
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

@@ -6,7 +6,7 @@ import { Screen } from '@/ui/Screen';
 import { useIsSheetCovered } from '@/ui/SheetHost';
 import { createStyles, SPACING } from '@/ui/theme';
 
-const PANEL_WIDTH = 252;
+const PANEL_WIDTH = 264;
 
 interface FullScreenLayoutProps {
   header: ReactNode;
@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flex: 1, backgroundColor: colors.surface },
   landscapeBody: { flexDirection: 'row' },
   chart: { flex: 1 },
-  sidePanel: { flexGrow: 0, width: PANEL_WIDTH, maxWidth: '45%', borderLeftWidth: 1, borderColor: colors.border },
+  sidePanel: { flexGrow: 0, width: PANEL_WIDTH, maxWidth: '47%', borderLeftWidth: 1, borderColor: colors.border },
   bottomPanel: { flexGrow: 0, maxHeight: '40%', borderTopWidth: 1, borderColor: colors.border },
   panelContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 }));

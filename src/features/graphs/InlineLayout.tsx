@@ -37,6 +37,8 @@ export function InlineLayout({ above, readouts, chart, paneCount, below }: Inlin
     <ScrollView
       // On iOS, the scroll view would otherwise take a vertical pan or pinch from the page.
       scrollEnabled={!isChartTouched}
+      onTouchEnd={handleTouchEnd}
+      onTouchCancel={() => setIsChartTouched(false)}
       alwaysBounceVertical={false}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       contentContainerStyle={styles.content}
@@ -44,12 +46,7 @@ export function InlineLayout({ above, readouts, chart, paneCount, below }: Inlin
       {above}
       <Card style={styles.card}>
         {readouts ? <View style={styles.readouts}>{readouts}</View> : null}
-        <View
-          onTouchStart={() => setIsChartTouched(true)}
-          onTouchEnd={handleTouchEnd}
-          onTouchCancel={() => setIsChartTouched(false)}
-          style={[styles.chart, { minHeight }]}
-        >
+        <View onTouchStart={() => setIsChartTouched(true)} style={[styles.chart, { minHeight }]}>
           {chart}
         </View>
       </Card>

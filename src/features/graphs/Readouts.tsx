@@ -8,7 +8,7 @@ import { SPACING } from '@/ui/theme';
 /** The mean advance of a character of the `label` variant. */
 const CHARACTER_WIDTH = 8.2;
 
-const MAX_COLUMN_COUNT = 3;
+const PHASE_COUNT = 3;
 
 /** Three columns of the largest values still fit a small phone at this scale. */
 const MAX_TABLE_FONT_SCALE = 1.15;
@@ -16,6 +16,18 @@ const MAX_TABLE_FONT_SCALE = 1.15;
 function getLongestLabelLength(series: ChartSeries): number {
   const { min, max } = getMinMeanMax(series.statistics.getStatistics());
   return series.name.length + 1 + Math.max(...[min, max].map((value) => formatSeriesValue(series, value).length));
+}
+
+/** Keeps each three phases together: in a row where three columns fit, and otherwise in a column. */
+function arrangeColumns(series: readonly ChartSeries[], maxColumnCount: number): (readonly ChartSeries[])[] {
+  if (maxColumnCount >= PHASE_COUNT) {
+    return Array.from({ length: PHASE_COUNT }, (_, column) =>
+      series.filter((_, index) => index % PHASE_COUNT === column),
+    );
+  }
+  if (maxColumnCount < 2) return [series];
+  const rowCount = PHASE_COUNT * Math.ceil(series.length / (2 * PHASE_COUNT));
+  return [series.slice(0, rowCount), series.slice(rowCount)];
 }
 
 interface SampleReadoutProps {
@@ -29,27 +41,28 @@ export function SampleReadout({ series, sampleIndex }: SampleReadoutProps): Reac
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const cellWidth = Math.max(...series.map(getLongestLabelLength)) * CHARACTER_WIDTH * fontScale;
-  const columnCount = Math.min(Math.max(Math.floor(width / cellWidth), 1), MAX_COLUMN_COUNT);
+
+  function renderCell(entry: ChartSeries): ReactElement {
+    const label = formatSeriesValue(entry, entry.values[sampleIndex ?? -1] ?? NaN);
+    return (
+      <View key={entry.index} accessible aria-label={`${entry.name} ${label}`} style={styles.cell}>
+        <Text variant="label" color={entry.color} numberOfLines={1} style={styles.name}>
+          {entry.name}
+        </Text>
+        <Text variant="label" isTabular>
+          {label}
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {series.map((entry) => {
-        const label = formatSeriesValue(entry, entry.values[sampleIndex ?? -1] ?? NaN);
-        return (
-          <View
-            key={entry.index}
-            accessible
-            aria-label={`${entry.name} ${label}`}
-            style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
-          >
-            <Text variant="label" color={entry.color} numberOfLines={1} style={styles.name}>
-              {entry.name}
-            </Text>
-            <Text variant="label" isTabular>
-              {label}
-            </Text>
-          </View>
-        );
-      })}
+    <View style={styles.row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {arrangeColumns(series, Math.floor(width / cellWidth)).map((column, index) => (
+        <View key={index} style={styles.column}>
+          {column.map(renderCell)}
+        </View>
+      ))}
     </View>
   );
 }
@@ -107,7 +120,7 @@ export function RangeReadout({ series, firstIndex, lastIndex }: RangeReadoutProp
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  column: { flex: 1, gap: 6 },
   cell: { flexDirection: 'row', gap: SPACING.xs },
   name: { flexShrink: 1 },
   table: { gap: 2 },

@@ -187,6 +187,15 @@ describe('cursors', () => {
     expect(screen.getByText('Δt 2 s')).toBeOnTheScreen();
   });
 
+  test('names both days when the cursors are on different days', async () => {
+    const timesS = Float64Array.from([0, 1, 2, 3, 4], (dayIndex) => dayIndex * 86_400);
+    const { placeCursors } = await renderView({ recording: createRecording({ timesS }) });
+
+    await placeCursors(0, 86_400);
+
+    expect(screen.getByText('10 Jan 09:41:00 to 11 Jan 09:41:00')).toBeOnTheScreen();
+  });
+
   test.each([
     ['skips a missing sample', 'IA minimum 11.00 A, mean 15.50 A, maximum 20.00 A'],
     ['is unknown with an over-range sample', 'IB minimum 12.00 A, mean —, maximum Over range'],

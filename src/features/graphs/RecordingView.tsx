@@ -117,6 +117,7 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
         <ChannelPicker
           channels={channels}
           selectedIndexes={selectedIndexes}
+          isWrapping={isFullScreen}
           onChange={(indexes) => {
             setChosenIndexes(indexes);
             releaseValueAxes();

@@ -27,6 +27,10 @@ function formatSampleTime(axis: TimeAxis, timeS: number, decimalCount: number): 
   return formatClockTime(getTimestampAt(axis.origin, timeS), Math.min(decimalCount, MAX_CLOCK_DECIMAL_COUNT));
 }
 
+function formatDay(axis: TimeAxis, timeS: number): string | null {
+  return axis.kind === 'wallClock' ? formatDayAndMonth(getTimestampAt(axis.origin, timeS)) : null;
+}
+
 /** Returns the time of one cursor or the time between two, or null without a cursor. `cursorIndexes` ascend. */
 export function createCursorHeading(
   timesS: Float64Array,
@@ -40,14 +44,18 @@ export function createCursorHeading(
   );
   const firstTimeS = timesS[firstIndex] ?? NaN;
   const firstLabel = formatSampleTime(axis, firstTimeS, decimalCount);
-  if (secondIndex === undefined) {
-    const day = axis.kind === 'wallClock' ? formatDayAndMonth(getTimestampAt(axis.origin, firstTimeS)) : null;
-    return { title: firstLabel, caption: day };
-  }
+  const firstDay = formatDay(axis, firstTimeS);
+  if (secondIndex === undefined) return { title: firstLabel, caption: firstDay };
+
   const secondTimeS = timesS[secondIndex] ?? NaN;
+  const secondLabel = formatSampleTime(axis, secondTimeS, decimalCount);
+  const secondDay = formatDay(axis, secondTimeS);
   return {
     title: `Δt ${formatTimeSpan(secondTimeS - firstTimeS, decimalCount)}`,
-    caption: `${firstLabel} to ${formatSampleTime(axis, secondTimeS, decimalCount)}`,
+    caption:
+      firstDay === secondDay
+        ? `${firstLabel} to ${secondLabel}`
+        : `${firstDay} ${firstLabel} to ${secondDay} ${secondLabel}`,
   };
 }
 
