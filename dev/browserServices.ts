@@ -13,7 +13,11 @@ declare global {
   }
 }
 
+/** Inputs draw their own focus outline, and a phone adds none. */
+const INPUT_STYLE = '<style>input, textarea { outline: none }</style>';
+
 export function createServices(simulator: Simulator): Services {
+  document.head.insertAdjacentHTML('beforeend', INPUT_STYLE);
   const services = { ...browserFileServices, deviceLink: simulator.link, ChartHost: IframeChartHost };
   window.devHandle = { simulator, services, Dimensions };
   return services;

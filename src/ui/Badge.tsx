@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, TONE_COLORS, useTheme, type ColorName, type Tone } from './theme';
 
-/** `solid` is the large device-state pill. `header` and `alarm` have fixed colours and ignore `tone`. */
+/** All but `tint` are for the header. `solid` is the large device-state pill. `header` and `alarm` have fixed colours and ignore `tone`. */
 type BadgeVariant = 'tint' | 'solid' | 'header' | 'alarm';
 
 interface BadgeProps {
@@ -49,6 +49,7 @@ export function Badge({
         aria-label={accessibilityLabel}
         variant={isSolid ? 'bodyStrong' : 'captionStrong'}
         color={foreground}
+        maxFontSizeMultiplier={variant === 'tint' ? MAX_FONT_SCALE : MAX_HEADER_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createStyles, OPACITY, RADII, SIZES, SPACING, useTheme, type ColorName } from './theme';
+import { createStyles, RADII, SIZES, SPACING, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
@@ -43,7 +43,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -51,7 +51,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
+      style={[styles.button, styles[variant], isDisabled && variant !== 'text' && styles.disabled, style]}
     >
       {isLoading ? <ActivityIndicator color={colors[labelColor]} /> : icon && <Icon icon={icon} color={labelColor} />}
       <Text variant={variant === 'text' ? 'bodyStrong' : 'row'} color={labelColor} align="center" style={styles.label}>
@@ -87,6 +87,6 @@ const useStyles = createStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   danger: { backgroundColor: colors.alarm },
   text: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
-  disabled: { opacity: OPACITY.disabled },
+  disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
   label: { flexShrink: 1 },
 }));

@@ -6,12 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { createStyles, OPACITY, RADII, SIZES, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
-
-/** The header does not scroll, so its text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.2;
 
 export interface HeaderProps {
   title: string;
@@ -130,7 +127,7 @@ const useStyles = createStyles(({ colors }) => ({
   titleRow: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // Aligns the arrow, not its touch target, with the screen margin.
   back: { marginLeft: -SPACING.lg, marginRight: -SPACING.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 2 },
   row: {
     minHeight: 40,
     flexDirection: 'row',

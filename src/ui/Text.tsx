@@ -6,6 +6,8 @@ import { TYPOGRAPHY, useTheme, type ColorName } from './theme';
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+/** The header does not scroll, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.2;
 
 const VALUE_VARIANTS: readonly TextVariant[] = ['display', 'value', 'valueSmall'];
 

@@ -115,7 +115,7 @@ export const TYPOGRAPHY = {
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 40, lineHeight: 46, letterSpacing: -0.8 },
   screenTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   value: { fontFamily: FONT_FAMILIES.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
-  valueSmall: { fontFamily: FONT_FAMILIES.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  valueSmall: { fontFamily: FONT_FAMILIES.bold, fontSize: 20, lineHeight: 26 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   row: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },

@@ -14,20 +14,20 @@ function isExternalUrl({ protocol, hostname }: URL) {
 export const test = baseTest.extend<{ guardPage: void }>({
   guardPage: [
     async ({ context }, runTest) => {
-      const problems: string[] = [];
-      context.on('weberror', (webError) => problems.push(`uncaught error: ${webError.error().stack}`));
+      const problems = new Set<string>();
+      context.on('weberror', (webError) => problems.add(`uncaught error: ${webError.error().stack}`));
       await context.route(isExternalUrl, (route) => {
-        problems.push(`external request: ${route.request().url()}`);
+        problems.add(`external request: ${route.request().url()}`);
         return route.abort();
       });
       // No socket is connected to its server, so Fast Refresh cannot change the page during a test.
       await context.routeWebSocket(/./, (socket) => {
-        if (isExternalUrl(new URL(socket.url()))) problems.push(`external socket: ${socket.url()}`);
+        if (isExternalUrl(new URL(socket.url()))) problems.add(`external socket: ${socket.url()}`);
       });
 
       await runTest();
 
-      expect(problems).toEqual([]);
+      expect([...problems]).toEqual([]);
     },
     { auto: true },
   ],

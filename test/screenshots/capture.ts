@@ -4,16 +4,20 @@ import { setFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Covers the layout passes and chart redraws that follow a resize or a theme change. */
-const SETTLE_TIME_MS = 150;
+const SETTLE_TIME_MS = 250;
 const PAUSE_DELAY_MS = 500;
 const HIDE_SIMULATOR_HANDLE_CSS = '[aria-label="Open simulator panel"] { display: none !important; }';
 
+/** Safe-area insets, as on an iPhone. */
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const PHONE_INSETS = { ...NO_INSETS, top: 47, bottom: 34 };
+
 const LAYOUTS = {
-  small: { width: 320, height: 568, fontScale: 1 },
-  phone: { width: 390, height: 844, fontScale: 1 },
-  'large-text': { width: 390, height: 844, fontScale: 1.5 },
-  tablet: { width: 820, height: 1180, fontScale: 1 },
-  landscape: { width: 844, height: 390, fontScale: 1 },
+  small: { width: 320, height: 568, fontScale: 1, insets: { ...NO_INSETS, top: 20 } },
+  phone: { width: 390, height: 844, fontScale: 1, insets: PHONE_INSETS },
+  'large-text': { width: 390, height: 844, fontScale: 1.5, insets: PHONE_INSETS },
+  tablet: { width: 820, height: 1180, fontScale: 1, insets: { ...NO_INSETS, top: 24, bottom: 20 } },
+  landscape: { width: 844, height: 390, fontScale: 1, insets: { top: 0, right: 47, bottom: 21, left: 47 } },
 };
 
 type LayoutName = keyof typeof LAYOUTS;
@@ -26,9 +30,11 @@ const DEFAULT_LAYOUT_NAMES: LayoutName[] = ['phone', 'small', 'large-text', 'tab
  */
 export async function captureState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
   const initialViewport = page.viewportSize();
+  const devTools = await page.context().newCDPSession(page);
   await page.mouse.move(0, 0);
   for (const layoutName of layoutNames) {
-    const { fontScale, ...viewport } = LAYOUTS[layoutName];
+    const { fontScale, insets, ...viewport } = LAYOUTS[layoutName];
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
@@ -41,6 +47,7 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
     }
     if (fontScale !== 1) await setFontScale(page, 1);
   }
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: NO_INSETS });
   await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'light' });
 }

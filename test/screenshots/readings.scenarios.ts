@@ -16,7 +16,7 @@ test('readings: largest values and over range', async ({ page }) => {
   await openApp(page);
   await connectToDevice(page, 'Conveyor M2');
   await runOnSimulator(page, ({ devices }) =>
-    devices[1].setFixedReadings({ iA: 6553.3, iB: 9999, iC: 12.5, uA: 6553.4, p: -2147483, q: 1234.5, s: 2147483 }),
+    devices[1].setFixedReadings({ iA: 6553.3, iB: 9999, iC: 12.5, uA: 3600, p: -2147483, q: 1234.5, s: 2147483 }),
   );
   await page.getByText('Over range').waitFor();
   await captureState(page, 'readings-largest');

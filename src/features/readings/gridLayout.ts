@@ -5,10 +5,14 @@ const VALUE_VARIANTS = ['value', 'valueSmall', 'row'] as const;
 
 export type ValueVariant = (typeof VALUE_VARIANTS)[number];
 
-/** Upper bounds of Inter's advance widths, in em. */
+/** Inter's approximate advance widths, in em. */
 const DIGIT_WIDTH_EM = 0.65;
 const SEPARATOR_WIDTH_EM = 0.27;
-const UNIT_LETTER_WIDTH_EM = 0.6;
+const UPPERCASE_WIDTH_EM = 0.85;
+const LOWERCASE_WIDTH_EM = 0.53;
+
+/** Above this text size, stacking is preferred to the smallest variant, which would undo the user's setting. */
+const MAX_COMPACT_FONT_SCALE = 1.2;
 
 interface GridContent {
   values: readonly { number: string; unit: string }[];
@@ -20,13 +24,18 @@ interface GridContent {
 function estimateWidth(number: string, unit: string, variant: ValueVariant): number {
   const separatorCount = number.replace(/[^.\s]/g, '').length;
   const numberEm = (number.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
-  const unitEm = SEPARATOR_WIDTH_EM + unit.length * UNIT_LETTER_WIDTH_EM;
+  const uppercaseCount = unit.replace(/[^A-Z]/g, '').length;
+  const unitEm =
+    SEPARATOR_WIDTH_EM + uppercaseCount * UPPERCASE_WIDTH_EM + (unit.length - uppercaseCount) * LOWERCASE_WIDTH_EM;
   return numberEm * TYPOGRAPHY[variant].fontSize + unitEm * TYPOGRAPHY.caption.fontSize;
 }
 
 /** Returns the largest text variant at which every value fits its column, or null when the values need a row each. */
 export function selectColumnVariant({ values, columnWidth, fontScale, maxVariant }: GridContent): ValueVariant | null {
-  const candidates = VALUE_VARIANTS.slice(VALUE_VARIANTS.indexOf(maxVariant));
+  const candidates = VALUE_VARIANTS.slice(
+    VALUE_VARIANTS.indexOf(maxVariant),
+    fontScale > MAX_COMPACT_FONT_SCALE ? -1 : undefined,
+  );
   const fitsColumns = (variant: ValueVariant): boolean =>
     values.every(({ number, unit }) => estimateWidth(number, unit, variant) * fontScale <= columnWidth);
   return candidates.find(fitsColumns) ?? null;

@@ -35,7 +35,7 @@ const ADAPTER_STATES: Record<AdapterState, { label: string; problem: LinkErrorCo
 
 const EMPTY_STATES: Record<ScanState['phase'], { title: string; message: string }> = {
   idle: { title: 'Find a device', message: 'Stand near the cabinet and tap Scan.' },
-  scanning: { title: 'Looking for devices', message: 'Each one appears here as soon as it is in range.' },
+  scanning: { title: 'Looking for devices', message: 'Devices in range appear here.' },
   no_devices: {
     title: 'No devices found',
     message: 'Check that the device has power and no other phone is connected to it. Then move closer and try again.',
