@@ -5,7 +5,7 @@ import { detectOpenSilentPhase, detectPhaseLoss, detectUnbalance } from './phase
 import { collectEvidence, continuesTo, type RuleContext } from './rule';
 import type { Run } from './runs';
 import { getInterval, sumDurationS, takeLeading } from './segments';
-import { detectJam, detectLongStart, detectSurge } from './stallRules';
+import { detectJam, detectLongStart, detectSurge, detectUnbalancedInrush } from './stallRules';
 import { analyzeStart } from './start';
 import { detectVoltageFault } from './voltageRules';
 
@@ -17,6 +17,7 @@ const MAX_BASELINE_S = 30;
 const RULES = [
   detectPhaseLoss,
   detectOpenSilentPhase,
+  detectUnbalancedInrush,
   detectLongStart,
   detectUnbalance,
   detectVoltageFault,
@@ -53,6 +54,10 @@ export function analyzeRun(run: Run): Finding {
 
   const findings = RULES.map((applyRule) => applyRule(context)).filter((finding) => finding !== null);
   const { endS } = getInterval(run.segments);
-  const finalFault = findings.find(({ interval }) => interval && continuesTo(interval, endS));
-  return finalFault ?? findings[0] ?? reportHealthy(context);
+  // A failed sensor invalidates the rules after it.
+  const isDecisive = (finding: Finding): boolean =>
+    finding.cause === 'inconclusive'
+      ? finding.reason === 'sensor_conflict'
+      : finding.interval !== null && continuesTo(finding.interval, endS);
+  return findings.find(isDecisive) ?? findings[0] ?? reportHealthy(context);
 }

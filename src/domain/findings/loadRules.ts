@@ -1,5 +1,6 @@
 import { summarizePoints, type OperatingPoint } from './operatingPoint';
 import {
+  classifyLoad,
   findEpisode,
   reportFault,
   reportInconclusive,
@@ -7,16 +8,16 @@ import {
   type RuleContext,
   type RuleResult,
 } from './rule';
-import type { Segment } from './segments';
+import { getInterval, type Segment } from './segments';
 import { isStalled } from './stallRules';
-import { LIGHT_LOAD_CURRENT_PU, LOW_POWER_FACTOR } from './thresholds';
+import { LIGHT_LOAD_CURRENT_PU } from './thresholds';
 
 /** 1.1, less a margin for sensor gain. */
 const OVERLOAD_CURRENT_PU = 1.08;
 const OVERLOAD_PERSISTENCE: Persistence = { finalS: 2, finalSampleCount: 3, recoveredS: 20 };
 /** Without a rated current: the rise over the baseline that is an overload, and the rise that may be one. */
 const OVERLOAD_RISE_RATIO = 1.4;
-const POSSIBLE_OVERLOAD_RISE_RATIO = 1.27;
+const POSSIBLE_OVERLOAD_RISE_RATIO = 1.23;
 /** Without a rated current, a rise from which the motor recovers is a change of load. */
 const LOAD_RISE_PERSISTENCE: Persistence = { ...OVERLOAD_PERSISTENCE, recoveredS: Infinity };
 /** A starting current is at most this multiple of the rated current. */
@@ -35,6 +36,8 @@ const CONFIRMED_DRY_POWER_RATIO = 0.65;
 const DRY_POWER_TO_CURRENT_RATIO = 0.84;
 /** A pump that draws more than this is moving water. */
 const MAX_DRY_CURRENT_PU = 0.85;
+/** With currents alone, a drop earlier than this may be the end of a star-delta or soft start. */
+const MIN_UNVERIFIED_RUNNING_S = 4;
 /** A current that still falls to this fraction over the last third of the episode is a soft stop. */
 const SOFT_STOP_RATIO = 0.85;
 const DRY_RUN_PERSISTENCE: Persistence = { finalS: 0.8, finalSampleCount: 3, recoveredS: 20 };
@@ -115,14 +118,20 @@ export function detectDryRun(context: RuleContext): RuleResult {
   );
   if (!episode || (isSoftStop(episode) && !run.endsInTrip)) return null;
   const finding = reportFault('dry_run', context, episode);
-  const isDry = classifyLoadDrop(context, finding.evidence.during) === 'dry' || run.endsInTrip;
+  const { during } = finding.evidence;
+  const mayBeEndOfStart =
+    start.state !== 'completed' &&
+    Number.isNaN(run.ratedCurrentA) &&
+    Number.isNaN(during.powerFactor) &&
+    finding.interval.startS - getInterval(run.segments).startS < MIN_UNVERIFIED_RUNNING_S;
+  const isDry = (classifyLoadDrop(context, during) === 'dry' && !mayBeEndOfStart) || run.endsInTrip;
   return isDry ? finding : reportInconclusive('load_drop', context, episode);
 }
 
 /** A pump that is dry from its start looks like a healthy unloaded motor, so only a trip makes it suspect. */
 export function detectLightLoad(context: RuleContext): RuleResult {
-  const { run, start, baseline } = context;
-  const isLight =
-    baseline.powerFactor < LOW_POWER_FACTOR || baseline.meanCurrentA <= LIGHT_LOAD_CURRENT_PU * run.ratedCurrentA;
-  return run.endsInTrip && isLight ? reportInconclusive('light_load', context, start.running) : null;
+  const { run, start } = context;
+  return run.endsInTrip && classifyLoad(context) === 'light'
+    ? reportInconclusive('light_load', context, start.running)
+    : null;
 }

@@ -1,6 +1,7 @@
 import type { Phase } from '../measurement';
 import { averageOtherPhases, PHASES, summarizePoints, type OperatingPoint } from './operatingPoint';
 import {
+  classifyLoad,
   findEpisode,
   reportFault,
   reportInconclusive,
@@ -10,7 +11,6 @@ import {
 } from './rule';
 import { getSpanS, sumDurationS } from './segments';
 import { isFailedStart, isStalled } from './stallRules';
-import { LIGHT_LOAD_CURRENT_PU, LOADED_POWER_FACTOR } from './thresholds';
 
 /** An open phase carries less than this fraction of the other two, allowing for offset and back-feed. */
 const OPEN_PHASE_RATIO = 0.3;
@@ -33,8 +33,7 @@ const MIN_TWO_PHASE_START_S = 1.5;
 const MIN_SINGLE_PHASING_S = 0.25;
 
 /** A healthy unloaded motor shows up to 9%, and sensor gain adds to it. */
-const UNBALANCE_PCT = 12.5;
-const LOADED_UNBALANCE_PCT = 10;
+const UNBALANCE_PCT_BY_LOAD = { loaded: 10, unknown: 12.5, light: 15 } as const;
 /** A lower unbalance is a fault when it is `UNBALANCE_RISE_PCT` points above the baseline. */
 const MIN_RISEN_UNBALANCE_PCT = 8;
 const UNBALANCE_RISE_PCT = 5;
@@ -97,11 +96,9 @@ export function detectOpenSilentPhase(context: RuleContext): RuleResult {
 
 /** The currents diverge and stay apart. */
 export function detectUnbalance(context: RuleContext): RuleResult {
-  const { run, start, baseline } = context;
-  const isLoaded =
-    baseline.powerFactor >= LOADED_POWER_FACTOR || baseline.meanCurrentA > LIGHT_LOAD_CURRENT_PU * run.ratedCurrentA;
+  const { start, baseline } = context;
   const initialPct = Math.min(baseline.currentUnbalancePct, summarizePoints(start.running).currentUnbalancePct);
-  const isInitiallyUnbalanced = initialPct >= (isLoaded ? LOADED_UNBALANCE_PCT : UNBALANCE_PCT);
+  const isInitiallyUnbalanced = initialPct >= UNBALANCE_PCT_BY_LOAD[classifyLoad(context)];
   const limitPct = Math.max(MIN_RISEN_UNBALANCE_PCT, isInitiallyUnbalanced ? 0 : initialPct + UNBALANCE_RISE_PCT);
 
   const episode = findEpisode(start.running, UNBALANCE_PERSISTENCE, (segment) => {

@@ -10,6 +10,7 @@ import { summarizePoints, type OperatingPoint } from './operatingPoint';
 import type { Run } from './runs';
 import { countSamples, getInterval, sumDurationS, type Segment } from './segments';
 import type { Start } from './start';
+import { LIGHT_LOAD_CURRENT_PU, LOADED_POWER_FACTOR, LOW_POWER_FACTOR } from './thresholds';
 
 /** An episode continues across an interruption up to this long, or up to this fraction of its duration so far. */
 const MAX_INTERRUPTION_S = 0.4;
@@ -32,6 +33,13 @@ export interface Persistence {
   finalSampleCount: number;
   /** For an episode from which the motor recovers. */
   recoveredS: number;
+}
+
+/** Returns how heavily the motor is loaded at the baseline. */
+export function classifyLoad({ run, baseline }: RuleContext): 'loaded' | 'light' | 'unknown' {
+  const currentPu = baseline.meanCurrentA / run.ratedCurrentA;
+  if (baseline.powerFactor >= LOADED_POWER_FACTOR || currentPu > LIGHT_LOAD_CURRENT_PU) return 'loaded';
+  return baseline.powerFactor < LOW_POWER_FACTOR || currentPu <= LIGHT_LOAD_CURRENT_PU ? 'light' : 'unknown';
 }
 
 /** Returns true when an episode over `interval` is still in progress at `timeS`. */

@@ -20,8 +20,9 @@ const MAX_JITTER_RATIO = 0.25;
 const MIN_JITTER_SEGMENT_COUNT = 20;
 /** A star-delta starter interrupts the current for less than this. */
 const MAX_CHANGEOVER_S = 0.3;
-/** While the RMS value decays after a stop, each segment is below this fraction of the previous one. */
-const DECAY_RATIO = 0.87;
+/** While the RMS value decays after a stop, each segment is brief and below this fraction of the previous one. */
+const DECAY_RATIO = 0.9;
+const MAX_DECAY_SEGMENT_S = 0.2;
 /** Even the shortest inrush is sampled when the stopped state was last seen at most this long before. */
 const MAX_START_RESOLUTION_S = 0.26;
 /** A recording begins in a soft start when each of its first two changes is a rise within these ratios. */
@@ -43,7 +44,7 @@ export interface Run {
   isStartResolved: boolean;
   endsInStop: boolean;
   endsInTrip: boolean;
-  /** The voltage with the motor stopped, before the run or else after it; NaN when unknown. */
+  /** The voltage with the motor stopped, before the run if `followsStop` and otherwise after it; NaN when unknown. */
   idleVoltageV: number;
   /** NaN when unknown. */
   ratedCurrentA: number;
@@ -68,7 +69,7 @@ function isNoise(segments: readonly Segment[]): boolean {
     const changesA = PHASES.map((phase) => Math.abs(segment.currentsA[phase] - previous.currentsA[phase]));
     return Math.max(...changesA) / getMaxCurrentA(segment);
   });
-  return computeMedian(changeRatios) > MAX_JITTER_RATIO;
+  return computeMedian(changeRatios.filter(Number.isFinite)) > MAX_JITTER_RATIO;
 }
 
 function findSilentPhase(segments: readonly Segment[]): Phase | null {
@@ -100,10 +101,13 @@ function beginsInRamp([first, second, third]: readonly Segment[]): boolean {
 
 function trimDecay(segments: readonly Segment[]): Segment[] {
   const getCurrentA = (index: number): number => segments[index]?.meanCurrentA ?? NaN;
+  const isDecaying = (index: number): boolean => {
+    const segment = segments[index];
+    const isBrief = segment && (segment.sampleCount === 1 || segment.endS - segment.startS < MAX_DECAY_SEGMENT_S);
+    return Boolean(isBrief) && getCurrentA(index) < DECAY_RATIO * getCurrentA(index - 1);
+  };
   let length = segments.length;
-  while (segments[length - 1]?.sampleCount === 1 && getCurrentA(length - 1) < DECAY_RATIO * getCurrentA(length - 2)) {
-    length--;
-  }
+  while (isDecaying(length - 1)) length--;
   return segments.slice(0, length);
 }
 
@@ -150,7 +154,7 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
   const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(levelsA, peakA);
   const minRunPeakA = isRated ? 0 : Math.max(MIN_RUN_PEAK_A, MIN_RUN_TO_PEAK_RATIO * peakA);
 
-  const nearRangeA = Math.max(NEAR_RANGE_RATIO * peakA, stoppedLimitA);
+  const nearRangeA = Math.max(NEAR_RANGE_RATIO * peakA, ratedCurrentA || 0);
   const saturated = segments.map((segment) => saturatePhases(segment, nearRangeA));
   const groups = groupByStops(saturated, stoppedLimitA).filter(
     (group) => group.segments.some((segment) => getMaxCurrentA(segment) >= minRunPeakA) && !isNoise(group.segments),
@@ -159,14 +163,15 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
   return groups.map((group) => {
     const { stopBefore, stopAfter } = group;
     const runSegments = silentPhase ? group.segments.map((segment) => omitPhase(segment, silentPhase)) : group.segments;
+    const followsStop = stopBefore.length > 0 || beginsInRamp(runSegments);
     const endsInStop = stopAfter.length > 0;
     return {
       segments: endsInStop ? trimDecay(runSegments) : runSegments,
-      followsStop: stopBefore.length > 0 || beginsInRamp(runSegments),
+      followsStop,
       isStartResolved: isStartResolved(group),
       endsInStop,
       endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),
-      idleVoltageV: computeMedian((stopBefore.length > 0 ? stopBefore : stopAfter).map((idle) => idle.meanVoltageV)),
+      idleVoltageV: computeMedian((followsStop ? stopBefore : stopAfter).map((idle) => idle.meanVoltageV)),
       ratedCurrentA,
       silentPhase,
     };

@@ -19,10 +19,13 @@ const CONFIRMED_STALL_RATIO = 2;
 const MIN_STALL_TO_START_RATIO = 0.35;
 /** A current above this multiple of the rated or the baseline current is a short circuit. */
 const SHORT_CIRCUIT_CURRENT_PU = 11;
-const SHORT_CIRCUIT_RISE_RATIO = 35;
+const SHORT_CIRCUIT_RISE_RATIO = 18;
 const JAM_PERSISTENCE: Persistence = { finalS: 0.35, finalSampleCount: 1, recoveredS: 5 };
 const SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 2, recoveredS: Infinity };
 const UNBALANCED_SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 3, recoveredS: 0 };
+
+/** Longer than the few cycles for which the DC offset unbalances the inrush of a motor. */
+const UNBALANCED_INRUSH_PERSISTENCE: Persistence = { finalS: 0.12, finalSampleCount: 3, recoveredS: 0.12 };
 
 /** A start that is switched off at full current after this long has failed. */
 const MIN_ABORTED_START_S = 1;
@@ -85,6 +88,20 @@ export function detectJam(context: RuleContext): RuleResult {
     (segment) => isStalled(context, segment) && !isShortCircuit(context, segment),
   );
   return episode && reportFault('jam', context, episode);
+}
+
+/** An inrush with unequal currents is a network fault or a transformer, so the rules for a motor do not apply. */
+export function detectUnbalancedInrush(context: RuleContext): RuleResult {
+  const { run, start } = context;
+  const inrush = run.segments.slice(0, run.segments.length - start.running.length);
+  const episode = findEpisode(
+    inrush,
+    UNBALANCED_INRUSH_PERSISTENCE,
+    (segment) =>
+      segment.currentUnbalancePct > MAX_STALL_UNBALANCE_PCT &&
+      segment.meanCurrentA >= MIN_STALL_TO_START_RATIO * start.peakCurrentA,
+  );
+  return episode && reportInconclusive('brief_surge', context, episode);
 }
 
 /** A high current that is too brief, too high or too unbalanced to be a jam. */

@@ -25,6 +25,8 @@ const MAX_OVERLOAD_CURRENT_PU = 2.05;
 const MIN_STARTING_CURRENT_PU = 1.5;
 /** A dry run does not divide the current by this much; the end of a start does. */
 const MIN_INRUSH_RATIO = 3.3;
+/** A recording that joins a soft start shows a later peak of this multiple of its first current. */
+const MIN_LATE_PEAK_RATIO = 2;
 /** The voltage sag that shows a starting current, with and without a low power factor to confirm it. */
 const CONFIRMED_SAG_RATIO = 0.97;
 const UNCONFIRMED_SAG_RATIO = 0.92;
@@ -64,11 +66,11 @@ function findFallIndex({ segments, ratedCurrentA }: Run, fromIndex: number, runn
   });
 }
 
-function findStartEndIndex(run: Run): number {
+function findStartEnd(run: Run): { endIndex: number; hasChangeover: boolean } {
   const runningLimitA = RUNNING_CURRENT_PU * run.ratedCurrentA;
   const fallIndex = findFallIndex(run, 0, runningLimitA);
   const fallen = run.segments[fallIndex];
-  if (!fallen) return -1;
+  if (!fallen) return { endIndex: -1, hasChangeover: false };
   const changeoverIndex = run.segments.findIndex(
     ({ startS, meanCurrentA }, index) =>
       index > fallIndex &&
@@ -76,14 +78,16 @@ function findStartEndIndex(run: Run): number {
       meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
       !(meanCurrentA <= runningLimitA),
   );
-  if (changeoverIndex < 0) return fallIndex;
+
   const returnLimitA = Math.max(runningLimitA || 0, CHANGEOVER_RETURN_RATIO * fallen.meanCurrentA);
-  return Math.max(fallIndex, findFallIndex(run, changeoverIndex, returnLimitA));
+  const returnIndex = changeoverIndex < 0 ? -1 : findFallIndex(run, changeoverIndex, returnLimitA);
+  return { endIndex: Math.max(fallIndex, returnIndex), hasChangeover: returnIndex >= 0 };
 }
 
 /** Returns true when the fall from `first` to `fallen` is the end of a start, and not a drop of the load. */
-function isInrush(run: Run, first: Segment, fallen: Segment): boolean {
+function isInrush(run: Run, first: Segment, fallen: Segment, hasLatePeak: boolean): boolean {
   if (run.isStartResolved) return true;
+  if (hasLatePeak && !(first.powerFactor >= LOADED_POWER_FACTOR)) return true;
   if (!Number.isNaN(run.ratedCurrentA)) {
     return run.followsStop || first.meanCurrentA >= MIN_STARTING_CURRENT_PU * run.ratedCurrentA;
   }
@@ -96,7 +100,7 @@ function isInrush(run: Run, first: Segment, fallen: Segment): boolean {
 function classifyConstantRun(run: Run, first: Segment): Start['state'] {
   const level = summarizePoints(run.segments);
   // A run that the recording joins at a running current is a jam if it stalls later, so its first segment decides.
-  const { meanCurrentA, powerFactor } = run.isStartResolved ? level : first;
+  const { meanCurrentA, meanVoltageV, powerFactor } = run.isStartResolved ? level : first;
   const currentPu = meanCurrentA / run.ratedCurrentA;
   if (powerFactor >= LOADED_POWER_FACTOR) return 'absent';
   if (currentPu >= STALL_CURRENT_PU || meanCurrentA === Infinity) return 'stalled';
@@ -109,8 +113,10 @@ function classifyConstantRun(run: Run, first: Segment): Start['state'] {
 
   const isShort = sumDurationS(run.segments) <= MAX_STALL_DURATION_S;
   const nextToStop = run.followsStop ? level : summarizePoints(run.segments.slice(-3));
-  const sagRatio = nextToStop.meanVoltageV / run.idleVoltageV;
-  if (isShort && sagRatio <= (hasLowPowerFactor ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO)) return 'stalled';
+  const sagRatio = Math.max(meanVoltageV, nextToStop.meanVoltageV) / run.idleVoltageV;
+  const isConstant = meanCurrentA >= STEP_ONSET_RATIO * nextToStop.meanCurrentA;
+  const sagLimit = hasLowPowerFactor ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO;
+  if (isShort && isConstant && sagRatio <= sagLimit) return 'stalled';
   if (!run.followsStop || !isShort) return 'absent';
   if (!run.isStartResolved) return 'unclear';
   const onsetPeakA = findFinitePeak(takeLeading(run.segments, MIN_SETTLING_TIME_S).map((early) => early.meanCurrentA));
@@ -123,15 +129,17 @@ export function analyzeStart(run: Run): Start {
   const [first] = segments;
   if (!first) return { state: 'absent', running: [], peakCurrentA: NaN };
 
-  const endIndex = findStartEndIndex(run);
+  const { endIndex, hasChangeover } = findStartEnd(run);
   const fallen = segments[endIndex];
-  if (fallen && isInrush(run, first, fallen)) {
-    const peakCurrentA = segments
-      .slice(0, endIndex + 1)
-      .reduce((peak, { meanCurrentA }) => Math.max(peak, meanCurrentA), 0);
+  const peakCurrentA = segments
+    .slice(0, endIndex + 1)
+    .reduce((peak, { meanCurrentA }) => Math.max(peak, meanCurrentA), 0);
+  const hasLatePeak = hasChangeover || peakCurrentA >= MIN_LATE_PEAK_RATIO * first.meanCurrentA;
+  if (fallen && isInrush(run, first, fallen, hasLatePeak)) {
     return { state: 'completed', running: segments.slice(endIndex), peakCurrentA };
   }
-  const state = classifyConstantRun(run, first);
+  // A lone first sample can be partway through the rise of the current.
+  const state = classifyConstantRun(run, first.sampleCount > 1 ? first : (segments[1] ?? first));
   if (state === 'stalled') return { state, running: [], peakCurrentA: NaN };
   const settledIndex = run.followsStop ? segments.findIndex((_, index) => isSettled(segments, index)) : 0;
   return { state, running: segments.slice(Math.max(0, settledIndex)), peakCurrentA: NaN };

@@ -7,7 +7,7 @@ import {
   type RuleContext,
   type RuleResult,
 } from './rule';
-import { takeLeading, type Segment } from './segments';
+import { getInterval, takeLeading, type Segment } from './segments';
 
 /** Fractions of the reference voltage. */
 const UNDERVOLTAGE_RATIO = 0.93;
@@ -41,7 +41,7 @@ function getReferenceVoltageV({ run, baseline }: RuleContext): number {
   return run.followsStop && hasChangedSinceIdle ? run.idleVoltageV : initialV;
 }
 
-/** Returns the undervoltage or overvoltage episode of `segments`, relative to `referenceV`. */
+/** Returns the last undervoltage or overvoltage episode of `segments`, relative to `referenceV`. */
 export function findVoltageEpisode(
   segments: readonly Segment[],
   referenceV: number,
@@ -52,13 +52,14 @@ export function findVoltageEpisode(
     ({ meanVoltageV }) =>
       meanVoltageV <= UNDERVOLTAGE_RATIO * referenceV && meanVoltageV > DEAD_VOLTAGE_RATIO * referenceV,
   );
-  if (low) return { cause: 'undervoltage', episode: low };
+
   const high = findEpisode(
     segments,
     OVERVOLTAGE_PERSISTENCE,
     ({ meanVoltageV }) =>
       meanVoltageV >= OVERVOLTAGE_RATIO * referenceV && meanVoltageV < referenceV / DEAD_VOLTAGE_RATIO,
   );
+  if (low && !(high && getInterval(high).endS > getInterval(low).endS)) return { cause: 'undervoltage', episode: low };
   return high && { cause: 'overvoltage', episode: high };
 }
 
@@ -69,10 +70,10 @@ export function detectVoltageFault(context: RuleContext): RuleResult {
   const found = findVoltageEpisode(start.running, referenceV);
   if (!found) return null;
 
-  const onset = summarizePoints(takeLeading(found.episode, ONSET_DURATION_S));
-  if (onset.voltageUnbalancePct > MAX_VOLTAGE_UNBALANCE_PCT) {
+  if (summarizePoints(found.episode).voltageUnbalancePct > MAX_VOLTAGE_UNBALANCE_PCT) {
     return reportInconclusive('sensor_conflict', context, found.episode);
   }
+  const onset = summarizePoints(takeLeading(found.episode, ONSET_DURATION_S));
   const voltageRatio = onset.meanVoltageV / referenceV;
   const currentRatio = onset.meanCurrentA / baseline.meanCurrentA;
   const isEffectOfLoad = voltageRatio < 1 && currentRatio > CURRENT_RISE_MARGIN / voltageRatio ** 2;

@@ -7,6 +7,23 @@ import { STEP_S, type MotorModel, type MotorState, type Scenario } from './scena
 /** The least number of samples that a recording has of its fault. */
 const MIN_FAULT_SAMPLE_COUNT = 4;
 
+/** Returns `model` as an RMS meter with a first-order response of `timeConstantS` shows it. */
+function smoothModel(model: MotorModel, timeConstantS: number): MotorModel {
+  const weight = STEP_S / (STEP_S + timeConstantS);
+  const smooth = (from: number | undefined, to: number): number => (from ?? to) + weight * (to - (from ?? to));
+  let shown: MotorState | undefined;
+  return (timeS) => {
+    const { currentsPu, voltagesPu, activePowerPu, reactivePowerPu } = model(timeS);
+    shown = {
+      currentsPu: currentsPu.map((value, index) => smooth(shown?.currentsPu[index], value)),
+      voltagesPu: voltagesPu.map((value, index) => smooth(shown?.voltagesPu[index], value)),
+      activePowerPu: smooth(shown?.activePowerPu, activePowerPu),
+      reactivePowerPu: smooth(shown?.reactivePowerPu, reactivePowerPu),
+    };
+    return shown;
+  };
+}
+
 function sampleModel(scenario: Scenario, model: MotorModel, stride: number): { timeS: number; state: MotorState }[] {
   const rows = [];
   for (
@@ -26,7 +43,8 @@ export function recordScenario(scenario: Scenario, model: MotorModel, random: Ra
   const stopS = scenario.runs[0]?.stopS ?? 0;
   const isHealthy = scenario.expectedCause === 'none';
   const maxStride = Math.floor((stopS - scenario.onsetS) / MIN_FAULT_SAMPLE_COUNT / STEP_S);
-  const rows = sampleModel(scenario, model, Math.min(maxStride, pickItem([1, 2, 5, 5, 5, 10, 25, 50])));
+  const shownModel = getBoolean(0.3) ? smoothModel(model, getUniform(0.02, 0.2)) : model;
+  const rows = sampleModel(scenario, shownModel, Math.min(maxStride, pickItem([1, 2, 5, 5, 5, 10, 25, 50])));
 
   const ratedCurrentA = 10 ** getUniform(0.2, 2.4);
   const nominalV = pickItem([120, 220, 230, 230, 277, 400, 3464]);
