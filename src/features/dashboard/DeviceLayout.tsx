@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SessionContext } from '@/session/SessionContext';
 import { useSessionManager } from '@/session/SessionManagerProvider';
 
+import { SettingsProvider } from '../settings/SettingsProvider';
 import { announceSessionEvents } from './announceSessionEvents';
 import { LeaveGuard } from './LeaveGuard';
 
@@ -25,7 +26,9 @@ export function DeviceLayout(): ReactElement {
   return (
     <SessionContext value={session}>
       <LeaveGuard>
-        <Stack screenOptions={{ headerShown: false }} />
+        <SettingsProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </SettingsProvider>
       </LeaveGuard>
     </SessionContext>
   );

@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 
 import { DeviceScreen } from '../dashboard/DeviceScreen';
 import { useSaveFile } from '../files/useSaveFile';
+import { useRatedCurrentA } from '../settings/SettingsProvider';
 import { getUnmeasuredChannels } from './readings';
 import { ReadingsView } from './ReadingsView';
 
@@ -16,7 +17,7 @@ export function ReadingsScreen(): ReactElement {
   const { name, type, serial, firmware } = useSessionState((state) => state.info);
   const status = useSessionState((state) => state.status);
   const lastStatus = useSessionState((state) => state.lastStatus);
-  const ratedCurrentA = null;
+  const ratedCurrentA = useRatedCurrentA();
   const { saveFile, isSaving } = useSaveFile();
 
   function saveStatus(): void {
