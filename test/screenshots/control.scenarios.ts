@@ -1,0 +1,64 @@
+import { connectToDevice, expect, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
+import { captureFrozenState, captureState } from './capture';
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  await connectToDevice(page);
+  await openTab(page, 'Control');
+});
+
+test('control commands', async ({ page }) => {
+  await captureState(page, 'control-running');
+  await pressButton(page, 'Block');
+  await captureState(page, 'control-confirm-block');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Stop');
+  await captureState(page, 'control-confirm-stop');
+  await pressButton(page, 'Stop');
+  await page.getByText('Stop accepted').waitFor();
+  await captureFrozenState(page, 'control-stopped');
+});
+
+test('control delayed start', async ({ page }) => {
+  await runOnSimulator(page, ({ device }) => device.executeControl('stop'));
+  await pressButton(page, 'Start with delay');
+  await page.getByLabel('Delay', { exact: true }).fill('600');
+  await page.getByLabel('Device password').fill('1111');
+  await pressButton(page, 'Start with delay');
+  await page.getByText(/^Wrong password/).waitFor();
+  await captureState(page, 'control-wrong-password');
+  await page.getByLabel('Device password').fill('0042');
+  await pressButton(page, 'Start with delay');
+  await page.getByRole('progressbar').waitFor();
+  await page.clock.runFor(4000);
+  await captureState(page, 'control-countdown');
+  await pressButton(page, 'Back');
+  await captureState(page, 'control-leave-warning');
+  await pressButton(page, 'Stay');
+  await runOnSimulator(page, ({ adapter }) => adapter.setState('off'));
+  await page.getByText('Could not reconnect').last().waitFor();
+  await captureState(page, 'control-disconnected');
+});
+
+test('control problems', async ({ page }) => {
+  await runOnSimulator(page, ({ faults }) => faults.loseNextResponse('control'));
+  await pressButton(page, 'Block');
+  await pressButton(page, 'Block');
+  await page
+    .getByText(/the device reported/)
+    .last()
+    .waitFor();
+  await captureFrozenState(page, 'control-unknown-outcome');
+  await pressButton(page, 'OK');
+  await runOnSimulator(page, ({ device }) => {
+    device.executeControl('unblock');
+    device.tripOvernight();
+  });
+  await expect(page.getByText('Tripped', { exact: true }).last()).toBeVisible();
+  await page.clock.runFor(8000);
+  await captureState(page, 'control-tripped');
+  await runOnSimulator(page, ({ faults }) => void (faults.corruptionRate = 1));
+  await page.getByText('Communication errors').last().waitFor();
+  await captureState(page, 'control-communication-errors');
+});
