@@ -4,7 +4,7 @@ import { findChromium } from './scripts/findChromium';
 
 const PORT = 8090;
 /** A dev server that is already running, such as http://localhost:8081. Without it, Playwright starts its own. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   // The first page load waits for Metro to build the bundle.
