@@ -33,6 +33,8 @@ export async function detectDecimalSeparator(
 /** Turns the cells of a table into domain values. Every failure is a `FormatError` that names the row and the column. */
 export class CellReader {
   private readonly conversionByColumn = new Map<Column, UnitConversion>();
+  private firstDependentCell: { row: Row; header: Header } | null = null;
+  private hasMixedSeparators = false;
 
   /** `decimalSeparator` and `dateOrder` are null when no cell of the file settles them. */
   constructor(
@@ -76,20 +78,17 @@ export class CellReader {
   /** Returns the number under `header`, in the header's own unit. */
   readUnconvertedNumber(row: Row, header: Header): number {
     const cell = row.cells[header.index] ?? '';
-    const separator = this.decimalSeparator ?? inferDecimalSeparator(cell);
-    const value = parseNumber(cell, separator ?? '.');
-    if (!Number.isFinite(value)) {
-      const fitsOtherSeparator = Number.isNaN(value) && inferDecimalSeparator(cell) !== null;
-      const problem = fitsOtherSeparator
-        ? 'has another decimal separator than the rest of the file'
-        : 'is not a number';
-      throw createCellError(row, header, problem);
-    }
-    // A comma-delimited file has decimal points unless a cell shows otherwise.
-    const isAmbiguous = separator === null && (this.table.isCommaDelimited ? /,/ : /[.,]/).test(cell);
-    if (isAmbiguous) {
+    const cellSeparator = inferDecimalSeparator(cell);
+    const separator = cellSeparator ?? this.decimalSeparator ?? '.';
+    const value = parseNumber(cell, separator);
+    if (!Number.isFinite(value)) throw createCellError(row, header, 'is not a number');
+
+    // "1.234" and "1,234" depend on the rest of the file, which must show exactly one decimal separator.
+    if (cellSeparator === null && this.dependsOnFile(cell)) this.firstDependentCell ??= { row, header };
+    if (cellSeparator !== null && cellSeparator !== this.decimalSeparator) this.hasMixedSeparators = true;
+    if (this.firstDependentCell && (this.decimalSeparator === null || this.hasMixedSeparators)) {
       const problem = 'could have a decimal or a thousands separator. Save the numbers with two or four decimals';
-      throw createCellError(row, header, problem);
+      throw createCellError(this.firstDependentCell.row, this.firstDependentCell.header, problem);
     }
     return value;
   }
@@ -122,6 +121,13 @@ export class CellReader {
 
   rejectLabel(row: Row, column: Column, expectedLabels: readonly string[]): never {
     throw this.createError(row, column, `is not one of: ${expectedLabels.join(', ')}`);
+  }
+
+  /** Returns true when `cell`, which fits both separators, has a mark that is not known to be a decimal separator. */
+  private dependsOnFile(cell: string): boolean {
+    // A comma-delimited file has decimal points unless a cell shows otherwise.
+    const knownSeparator = this.decimalSeparator ?? (this.table.isCommaDelimited ? '.' : null);
+    return ['.', ','].some((mark) => mark !== knownSeparator && cell.includes(mark));
   }
 
   private parseEnum<Known extends string>(text: string, labels: Record<Known, string>): ReportedEnum<Known> | null {

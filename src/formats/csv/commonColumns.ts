@@ -67,6 +67,7 @@ export function readSampleValues(reader: CellReader, row: Row): SampleValues {
 export function getRowCountWarnings(fields: FileFields): string[] {
   const { rowCount } = fields;
   const savedRowCount = fields.readNumber(ROW_COUNT);
-  if (savedRowCount === null || savedRowCount === rowCount) return [];
+  if (!fields.hasColumn(ROW_COUNT) || savedRowCount === rowCount) return [];
+  if (savedRowCount === null) return [`Column "${ROW_COUNT.name}" is empty. The file was cut off or edited.`];
   return [`The file was saved with ${savedRowCount} rows and now has ${rowCount}. It was cut off or edited.`];
 }

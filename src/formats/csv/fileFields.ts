@@ -39,6 +39,10 @@ export class FileFields {
     }
   }
 
+  hasColumn(column: Column): boolean {
+    return this.reader.table.findHeader(column) !== null;
+  }
+
   readText(column: Column): string | null {
     return this.readValue(column, (row) => this.reader.readText(row, column));
   }
@@ -60,7 +64,8 @@ export class FileFields {
   }
 
   private readValue<Value>(column: Column, readCell: (row: Row) => Value): Value | null {
-    const [firstRow, ...otherRows] = this.rowByCellByColumn.get(column)?.values() ?? [];
+    const rows = [...(this.rowByCellByColumn.get(column)?.values() ?? [])];
+    const [firstRow, ...otherRows] = rows.filter((row) => readCell(row) !== null);
     if (firstRow === undefined) return null;
     const value = readCell(firstRow);
     const serializeValue = (cellValue: Value): string => JSON.stringify(cellValue).normalize('NFKC').toLowerCase();

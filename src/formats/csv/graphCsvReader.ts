@@ -23,6 +23,8 @@ import { getHeaderConversion, type Header } from './header';
 import { parseMeasurementKeyword, parseNumber } from './numberCell';
 import { assertHasRows, createCellError, type Row, type Table } from './table';
 
+const ZERO = /^0[.,]?0*$/;
+
 export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promise<ParsedFile> {
   const timeHeader = table.getHeader(SAMPLE_TIME);
   const { convert: convertToSeconds } = getHeaderConversion(timeHeader, SAMPLE_TIME);
@@ -38,7 +40,7 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
     if (rows.length === 0) return;
     if (timeChunks.length === 0) warnings.push(...getMissingUnitWarnings(reader, rows, otherHeaders));
     const times = readColumn(reader, rows, timeHeader);
-    assertAscending(times, timeChunks.at(-1)?.at(-1) ?? -Infinity, rows, timeHeader);
+    assertAscending(times, timeChunks.at(-1)?.at(-1) ?? -Number.MAX_VALUE, rows, timeHeader);
     timeChunks.push(times);
     for (const [channel, chunks] of chunksByChannel) {
       try {
@@ -54,7 +56,7 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
   });
   assertHasRows(fields.rowCount);
   // A recording that the app saved can have no channels: a COMTRADE record with digital channels only.
-  if (chunksByChannel.size === 0 && table.findHeader(ROW_COUNT) === null) {
+  if (chunksByChannel.size === 0 && !fields.hasColumn(ROW_COUNT)) {
     throw new FormatError('The file has no column of numbers with a unit, such as "IA (A)".');
   }
 
@@ -88,36 +90,52 @@ async function createReader(table: Table, channels: ChannelHeader[], checkpoint:
   return new CellReader(table, decimalSeparator, null);
 }
 
-/** Returns the values under `header` in the header's own unit, with NaN where not measured. */
+/**
+ * Returns the values under `header` in the header's own unit, with NaN where not measured. Converting the cells takes
+ * half of the time of reading a file, so `Float64Array` converts them in one native call, and only a cell that gives
+ * NaN or 0 goes through the full rules.
+ */
 function readColumn(reader: CellReader, rows: Row[], header: Header): Float64Array {
-  const { decimalSeparator } = reader;
   const { index } = header;
-  const values = new Float64Array(rows.length);
-  rows.forEach((row, rowIndex) => {
-    const cell = row.cells[index] ?? '';
-    // Number reads almost every cell, several times faster than the full rules. It reads a blank cell as 0.
-    let value = NaN;
-    if (decimalSeparator === '.') value = Number(cell);
-    else if (!cell.includes('.')) value = Number(decimalSeparator === ',' ? cell.replace(',', '.') : cell);
-    if (Number.isFinite(value) && (value !== 0 || cell.trim() !== '')) {
-      values[rowIndex] = value;
-      return;
-    }
-    const keywordValue = cell === '' ? null : parseMeasurementKeyword(cell);
-    values[rowIndex] = keywordValue === undefined ? reader.readUnconvertedNumber(row, header) : (keywordValue ?? NaN);
-  });
+  const { decimalSeparator } = reader;
+  const cells: unknown[] =
+    decimalSeparator === '.'
+      ? rows.map((row) => row.cells[index])
+      : rows.map((row) => convertToPointDecimal(row.cells[index] ?? '', decimalSeparator));
+  const values = new Float64Array(cells as number[]);
+  if (!values.includes(NaN) && !values.includes(0)) return values;
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    values[rowIndex] ||= readCell(reader, rows[rowIndex] as Row, header);
+  }
   return values;
 }
 
+/** Returns an empty string for a cell that needs the full rules, because its point can be a thousands separator. */
+function convertToPointDecimal(cell: string, separator: ',' | null): string {
+  if (cell.includes('.')) return '';
+  return separator === null ? cell : cell.replace(',', '.');
+}
+
+function readCell(reader: CellReader, row: Row, header: Header): number {
+  const cell = row.cells[header.index] ?? '';
+  if (cell === '') return NaN;
+  if (ZERO.test(cell)) return 0;
+  const keywordValue = parseMeasurementKeyword(cell);
+  return keywordValue === undefined ? reader.readUnconvertedNumber(row, header) : (keywordValue ?? NaN);
+}
+
 function assertAscending(times: Float64Array, precedingTime: number, rows: Row[], header: Header): void {
-  const invalidIndex = times.findIndex(
-    (time, index) => !(time >= (times[index - 1] ?? precedingTime) && time < Infinity),
-  );
-  const invalidRow = rows[invalidIndex];
-  if (invalidRow === undefined) return;
-  const isNumber = Number.isFinite(times[invalidIndex]);
-  const problem = isNumber ? 'is earlier than the row above. Sort the rows by time' : 'is not a number';
-  throw createCellError(invalidRow, header, problem);
+  let previousTime = precedingTime;
+  for (let index = 0; index < times.length; index++) {
+    const time = times[index] ?? NaN;
+    if (!(time >= previousTime && time < Infinity)) {
+      const problem = Number.isFinite(time)
+        ? 'is earlier than the row above. Sort the rows by time'
+        : 'is not a number';
+      throw createCellError(rows[index] as Row, header, problem);
+    }
+    previousTime = time;
+  }
 }
 
 function getMissingUnitWarnings(reader: CellReader, [firstRow]: Row[], headers: Header[]): string[] {

@@ -14,7 +14,7 @@ export interface Layout {
 }
 
 /** In order of preference. Papa's own guess fails on a title row and on decimal commas. */
-const DELIMITERS = [', ', ',', '; ', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const PREVIEW_LENGTH = 32 * 1024;
 const PREVIEW_ROW_COUNT = 30;
 /** A longer cell is not a column name. */
@@ -33,23 +33,29 @@ export function detectLayout(text: string, knownColumns: readonly Column[]): Lay
   const newline = Papa.parse(preview, { delimiter: ',', preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
   const knownKeywords = new Set<string | null>(knownColumns.flatMap(getColumnKeywords));
 
-  const candidates = DELIMITERS.filter((delimiter) => delimiter === ',' || preview.includes(delimiter)).flatMap(
-    (delimiter) => {
-      const rows = Papa.parse<string[]>(preview, { delimiter, newline, preview: PREVIEW_ROW_COUNT }).data;
-      return rows.map((cells, rowIndex): Candidate => {
-        const headers = cells.map((cell, index) => parseHeader(cell.slice(0, MAX_HEADER_LENGTH), index));
-        const isKnown = ({ keyword }: Header): boolean => knownKeywords.has(keyword);
-        const dataHeaders = headers.some(isKnown) ? headers.filter((h) => isKnown(h) || h.unit !== null) : [];
-        const namedCount = headers.filter((header) => header.text !== '').length;
-        const sameWidthCount = rows.filter((row) => row.length === cells.length).length;
-        return {
-          layout: { delimiter, newline, headers, headerRowNumber: rowIndex + 1, dataHeaders },
-          rank: [dataHeaders.length, namedCount, sameWidthCount],
-        };
-      });
-    },
-  );
+  const candidates = getCandidateDelimiters(preview).flatMap((delimiter) => {
+    const rows = Papa.parse<string[]>(preview, { delimiter, newline, preview: PREVIEW_ROW_COUNT }).data;
+    return rows.map((cells, rowIndex): Candidate => {
+      const headers = cells.map((cell, index) => parseHeader(cell.slice(0, MAX_HEADER_LENGTH), index));
+      const isKnown = ({ keyword }: Header): boolean => knownKeywords.has(keyword);
+      const dataHeaders = headers.some(isKnown) ? headers.filter((h) => isKnown(h) || h.unit !== null) : [];
+      const namedCount = headers.filter((header) => header.text !== '').length;
+      const sameWidthCount = rows.filter((row) => row.length === cells.length).length;
+      return {
+        layout: { delimiter, newline, headers, headerRowNumber: rowIndex + 1, dataHeaders },
+        rank: [dataHeaders.length, namedCount, sameWidthCount],
+      };
+    });
+  });
   return candidates.reduce<Candidate | null>(selectBetter, null)?.layout ?? null;
+}
+
+function getCandidateDelimiters(preview: string): string[] {
+  return DELIMITERS.filter((delimiter) => delimiter === ',' || preview.includes(delimiter)).flatMap((delimiter) => {
+    // Papa sees a quote only directly after the delimiter, so a space before the quote must be part of the delimiter.
+    const hasSpaceBeforeQuotes = preview.includes(`${delimiter} "`) && !preview.includes(`${delimiter}"`);
+    return hasSpaceBeforeQuotes ? [`${delimiter} `, delimiter] : [delimiter];
+  });
 }
 
 function selectBetter(best: Candidate | null, candidate: Candidate): Candidate {

@@ -57,16 +57,11 @@ export class Table {
 
   /** Passes the non-empty data rows to `visitRows` in batches, until it returns a value, which is the result. */
   async scanRows<Result>(checkpoint: Checkpoint, visitRows: (rows: Row[]) => Result | void): Promise<Result | null> {
-    let rowNumber = 0;
+    let firstRowNumber = 1;
     for (let start = 0; start < this.text.length;) {
-      const { cellRows, end } = this.parseSlice(start, rowNumber + 1);
-      const rows: Row[] = [];
-      for (const cells of cellRows) {
-        rowNumber += 1;
-        if (rowNumber <= this.layout.headerRowNumber || cells.every(isBlank)) continue;
-        if (cells.length !== this.layout.headers.length) this.assertCellCount(cells, rowNumber);
-        rows.push({ number: rowNumber, cells });
-      }
+      const { cellRows, end } = this.parseSlice(start, firstRowNumber);
+      const rows = this.selectDataRows(cellRows, firstRowNumber);
+      firstRowNumber += cellRows.length;
       const result = visitRows(rows);
       if (result !== undefined) return result as Result;
       start = end;
@@ -82,7 +77,7 @@ export class Table {
     checkpoint: Checkpoint,
   ): Promise<Result | null> {
     if (headers.length === 0) return null;
-    return this.scanRows(checkpoint, (rows) => {
+    return this.scanRows<Result>(checkpoint, (rows) => {
       for (const { cells } of rows) {
         for (const { index } of headers) {
           const result = infer(cells[index] ?? '');
@@ -116,6 +111,19 @@ export class Table {
         throw new FormatError(`Row ${rowNumber} has a quote that is not closed. The file may be cut off.`);
       }
     }
+  }
+
+  private selectDataRows(cellRows: string[][], firstRowNumber: number): Row[] {
+    const { headerRowNumber, headers } = this.layout;
+    const rows: Row[] = [];
+    cellRows.forEach((cells, index) => {
+      const number = firstRowNumber + index;
+      const hasText = cells[0]?.trim() !== '' || !cells.every(isBlank);
+      if (number <= headerRowNumber || !hasText) return;
+      if (cells.length !== headers.length) this.assertCellCount(cells, number);
+      rows.push({ number, cells });
+    });
+    return rows;
   }
 
   private assertCellCount(cells: string[], rowNumber: number): void {

@@ -19,7 +19,7 @@ export interface UnitConversion {
 /** Returns null when `sourceUnit` is not a unit of the same quantity as `targetUnit`, or could be two of them ("mw"). */
 export function findUnitConversion(sourceUnit: string, targetUnit: string): UnitConversion | null {
   const family = UNIT_FAMILIES.find((units) => targetUnit in units) ?? { [targetUnit]: 1 };
-  const foldCase = (unit: string): string => unit.normalize('NFKC').toLowerCase();
+  const foldCase = (unit: string): string => unit.normalize('NFKC').toLowerCase().replace(/\s/g, '');
   const matches = Object.entries(family).filter(([unit]) => foldCase(unit) === foldCase(sourceUnit));
   const match = matches.length === 1 ? matches[0] : matches.find(([unit]) => unit === sourceUnit);
   const targetSize = family[targetUnit];
