@@ -31,3 +31,7 @@ export interface KnownDevice extends DeviceIdentity {
   /** Epoch milliseconds. */
   lastConnectedAt: number;
 }
+
+export function getDeviceIdentity({ name, type, serial, firmware }: DeviceIdentity): DeviceIdentity {
+  return { name, type, serial, firmware };
+}

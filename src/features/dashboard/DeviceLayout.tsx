@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SessionContext } from '@/session/SessionContext';
 import { useSessionManager } from '@/session/SessionManagerProvider';
 
+import { EventLogProvider } from '../logs/EventLogProvider';
 import { SettingsProvider } from '../settings/SettingsProvider';
 import { announceSessionEvents } from './announceSessionEvents';
 import { LeaveGuard } from './LeaveGuard';
@@ -27,7 +28,9 @@ export function DeviceLayout(): ReactElement {
     <SessionContext value={session}>
       <LeaveGuard>
         <SettingsProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <EventLogProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </EventLogProvider>
         </SettingsProvider>
       </LeaveGuard>
     </SessionContext>
