@@ -26,7 +26,7 @@ export function FileFilterBar({ filter, onChange, onStartSelection }: FileFilter
       <View style={styles.searchRow}>
         <View style={styles.searchField}>
           <SearchField
-            placeholder="Search by name or device"
+            placeholder="Name or device"
             value={filter.query}
             onChangeText={(query) => onChange({ ...filter, query })}
           />

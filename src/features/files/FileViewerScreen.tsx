@@ -12,7 +12,7 @@ import type { SavedFile } from '@/storage/schema';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatBytes } from '@/ui/formatNumber';
-import { formatDateTime } from '@/ui/formatTime';
+import { formatDate, formatTime } from '@/ui/formatTime';
 import { IconButton } from '@/ui/IconButton';
 import { ProgressBar } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
@@ -28,10 +28,15 @@ import { useFileActions } from './useFileActions';
 import { useFileContent } from './useFileContent';
 import { useFileList } from './useFileList';
 
-/** Returns which device the data came from, and when. */
+/** Returns which device the data came from, and when. The date and time wrap as one unit. */
 function describeOrigin(file: SavedFile, content: FileContent | null): string {
   const time = content && getContentTime(content);
-  return [file.deviceName ?? FILE_KINDS[file.kind].label, time && formatDateTime(time)].filter(Boolean).join(' · ');
+  return [
+    file.deviceName ?? FILE_KINDS[file.kind].label,
+    time && `${formatDate(time)} ${formatTime(time)}`.replaceAll(' ', '\u00A0'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function FileViewer({ file }: { file: SavedFile }): ReactElement {

@@ -25,10 +25,8 @@ import { useImportFiles } from './useImportFiles';
 
 const NO_FILTER: FileFilter = { query: '', kind: null };
 
-function summarizeFiles(files: readonly SavedFile[]): string | undefined {
-  if (files.length === 0) return undefined;
-  const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
-  return `${formatCount(files.length, 'file')} · ${formatBytes(totalBytes)}`;
+function formatTotalSize(files: readonly SavedFile[]): string {
+  return formatBytes(files.reduce((sum, file) => sum + file.sizeBytes, 0));
 }
 
 export function FilesScreen(): ReactElement {
@@ -49,13 +47,14 @@ export function FilesScreen(): ReactElement {
   function renderHeader(): ReactElement {
     if (selectedFiles === null) {
       const importButton = <HeaderButton label="Import" icon={FileInput} onPress={importer.startImport} />;
-      return <AppHeader title="Saved files" subtitle={summarizeFiles(files)} onBack={goBack} action={importButton} />;
+      const summary = files.length > 0 ? `${formatCount(files.length, 'file')} · ${formatTotalSize(files)}` : undefined;
+      return <AppHeader title="Saved files" subtitle={summary} onBack={goBack} action={importButton} />;
     }
     const areAllSelected = visibleFiles.every(({ id }) => selectedIds?.has(id));
     return (
       <AppHeader
         title={`${formatNumber(selectedFiles.length)} selected`}
-        subtitle={summarizeFiles(selectedFiles) ?? 'Tap the files to select'}
+        subtitle={selectedFiles.length > 0 ? formatTotalSize(selectedFiles) : 'Tap files to select them'}
         onBack={endSelection}
         action={
           <HeaderButton

@@ -1,4 +1,3 @@
-import type { DeviceIdentity } from '@/domain/device';
 import { getEnumLabel } from '@/domain/enumValue';
 import type { FileContent } from '@/domain/fileContent';
 import type { Recording } from '@/domain/recording';
@@ -7,12 +6,9 @@ import { TRIP_CAUSE_LABELS } from '@/domain/tripCause';
 import type { NewFile } from '@/storage/savedFiles';
 import { formatDayAndMonth, formatTime } from '@/ui/formatTime';
 
-/** A report is not parsed, so its device is known only on the phone that created it. */
-export type StoredContent = FileContent | { kind: 'report'; device?: DeviceIdentity | null };
+import type { ReportDevice } from './reportDevice';
 
-export function getContentDevice(content: StoredContent): DeviceIdentity | null {
-  return content.kind === 'graph' ? content.recording.device : (content.device ?? null);
-}
+type StoredContent = FileContent | { kind: 'report'; device: ReportDevice | null };
 
 /** Returns the time of the trip, or else of the first sample. */
 function getRecordingTime({ timeOrigin, trip, timesS }: Recording): Timestamp | null {
@@ -52,7 +48,7 @@ export function createDefaultName(content: StoredContent, namePrefix = getNamePr
 
 /** Returns the fields of a `SavedFile` that come from its content. */
 export function getContentMetadata(content: StoredContent): Omit<NewFile, 'name' | 'parts'> {
-  const device = getContentDevice(content);
+  const device = content.kind === 'graph' ? content.recording.device : content.device;
   return {
     kind: content.kind,
     deviceName: device?.name || null,

@@ -9,6 +9,7 @@ import type { SavedFile } from '@/storage/schema';
 
 import { getContentMetadata } from './contentMetadata';
 import { describeFileError } from './describeFileError';
+import { readReportDevice } from './reportDevice';
 
 export type ImportOutcome =
   { status: 'imported'; file: SavedFile; warnings: string[] } | Extract<ImportResult, { status: 'failed' }>;
@@ -21,7 +22,11 @@ export interface ImportReport {
 
 async function saveResult(savedFiles: SavedFiles, result: ImportResult): Promise<ImportOutcome> {
   if (result.status === 'failed') return result;
-  const { fileName, content, parts, warnings } = result;
+  const { fileName, parts, warnings } = result;
+  const content =
+    result.content.kind === 'report'
+      ? { ...result.content, device: readReportDevice(parts.main.bytes) }
+      : result.content;
   try {
     const name = decodeExportName(splitFileName(fileName).stem);
     const file = await savedFiles.save({ ...getContentMetadata(content), name, parts });

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 
-import type { DeviceIdentity } from '@/domain/device';
 import type { FileContent } from '@/domain/fileContent';
 import type { StoredParts } from '@/formats/fileParts';
 import { serializeFile } from '@/formats/serializeFile';
@@ -10,9 +9,10 @@ import { showError, showSuccess } from '@/ui/toast';
 import { useStorage } from '../startup/StorageContext';
 import { createDefaultName, getContentMetadata } from './contentMetadata';
 import { describeFileError } from './describeFileError';
+import { addReportDevice, type ReportDevice } from './reportDevice';
 import { useShareFiles } from './useShareFiles';
 
-type SavableContent = FileContent | { kind: 'report'; device: DeviceIdentity | null; pdf: Uint8Array };
+type SavableContent = FileContent | { kind: 'report'; device: ReportDevice | null; pdf: Uint8Array };
 
 interface SaveOptions {
   /** The picture of a live graph. It is shared and deleted with the file. */
@@ -30,7 +30,10 @@ interface FileSaver {
 }
 
 async function createParts(content: SavableContent, png: Uint8Array | undefined): Promise<StoredParts> {
-  if (content.kind === 'report') return { main: { extension: 'pdf', bytes: content.pdf }, companion: null };
+  if (content.kind === 'report') {
+    const bytes = content.device ? addReportDevice(content.pdf, content.device) : content.pdf;
+    return { main: { extension: 'pdf', bytes }, companion: null };
+  }
   return {
     main: { extension: 'csv', bytes: await serializeFile(content) },
     companion: png ? { extension: 'png', bytes: png } : null,
