@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SessionContext } from '@/session/SessionContext';
 import { useSessionManager } from '@/session/SessionManagerProvider';
 
+import { TripsProvider } from '../graphs/trips/TripsProvider';
 import { EventLogProvider } from '../logs/EventLogProvider';
 import { SettingsProvider } from '../settings/SettingsProvider';
 import { announceSessionEvents } from './announceSessionEvents';
@@ -29,7 +30,9 @@ export function DeviceLayout(): ReactElement {
       <LeaveGuard>
         <SettingsProvider>
           <EventLogProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <TripsProvider>
+              <Stack screenOptions={{ headerShown: false }} />
+            </TripsProvider>
           </EventLogProvider>
         </SettingsProvider>
       </LeaveGuard>
