@@ -117,6 +117,12 @@ describe('cause and effect', () => {
     expect(analyzeStages([RUNNING, { ...INRUSH, durationS: 3, voltageV: 170 }, STOPPED]).cause).toBe('jam');
   });
 
+  test('does not take the decay after a trip for the end of a start', () => {
+    const decay = [50, 30, 18, 10, 6, 3].map((currentA) => ({ ...INRUSH, durationS: 0.2, currentA }));
+
+    expect(analyzeStages([...FAULT_STAGES.long_start, ...decay, STOPPED]).cause).toBe('long_start');
+  });
+
   test('finds a start on two phases', () => {
     const stages = [
       STOPPED,

@@ -97,7 +97,8 @@ function classifyLoadDrop({ run, baseline }: RuleContext, point: OperatingPoint)
     if (powerRatio <= (isConfirmed ? CONFIRMED_DRY_POWER_RATIO : DRY_POWER_RATIO)) return 'dry';
     return powerRatio <= POSSIBLE_DRY_POWER_RATIO ? 'possible' : 'none';
   }
-  const currentRatio = point.meanCurrentA / baseline.meanCurrentA;
+  // A baseline above the rated current, as in star before the changeover, is not the normal load.
+  const currentRatio = Math.max(point.meanCurrentA / baseline.meanCurrentA, currentPu || 0);
   if (currentRatio > POSSIBLE_DRY_CURRENT_RATIO) return 'none';
   return currentRatio <= DRY_CURRENT_RATIO || currentPu <= LIGHT_LOAD_CURRENT_PU ? 'dry' : 'possible';
 }

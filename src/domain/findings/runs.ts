@@ -22,7 +22,7 @@ const MIN_JITTER_SEGMENT_COUNT = 20;
 const MAX_CHANGEOVER_S = 0.3;
 /** While the RMS value decays after a stop, each segment is brief and below this fraction of the previous one. */
 const DECAY_RATIO = 0.9;
-const MAX_DECAY_SEGMENT_S = 0.2;
+const MAX_DECAY_SEGMENT_S = 0.55;
 /** Even the shortest inrush is sampled when the stopped state was last seen at most this long before. */
 const MAX_START_RESOLUTION_S = 0.26;
 /** A recording begins in a soft start when each of its first two changes is a rise within these ratios. */
@@ -35,6 +35,8 @@ const TRIP_TOLERANCE_S = 1.5;
 /** A phase below this fraction of the other two in all but `MAX_STRAY_SAMPLE_COUNT` samples reads zero throughout. */
 const SILENT_PHASE_RATIO = 0.15;
 const MAX_STRAY_SAMPLE_COUNT = 2;
+/** Below this fraction of the median current, as at the edges of a run, the offset hides a silent phase. */
+const MIN_SILENT_LEVEL_RATIO = 0.25;
 
 /** A period in which the motor draws current. */
 export interface Run {
@@ -69,10 +71,12 @@ function isNoise(segments: readonly Segment[]): boolean {
     const changesA = PHASES.map((phase) => Math.abs(segment.currentsA[phase] - previous.currentsA[phase]));
     return Math.max(...changesA) / getMaxCurrentA(segment);
   });
-  return computeMedian(changeRatios.filter(Number.isFinite)) > MAX_JITTER_RATIO;
+  return computeMedian(changeRatios.map((ratio) => (Number.isFinite(ratio) ? ratio : 0))) > MAX_JITTER_RATIO;
 }
 
-function findSilentPhase(segments: readonly Segment[]): Phase | null {
+function findSilentPhase(runSegments: readonly Segment[]): Phase | null {
+  const minLevelA = MIN_SILENT_LEVEL_RATIO * computeMedian(runSegments.map(getMaxCurrentA));
+  const segments = runSegments.filter((segment) => getMaxCurrentA(segment) >= minLevelA);
   const isSilent = (phase: Phase): boolean => {
     const conducting = segments.filter(
       ({ currentsA }) => currentsA[phase] >= SILENT_PHASE_RATIO * averageOtherPhases(currentsA, phase),

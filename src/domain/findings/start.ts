@@ -10,6 +10,7 @@ const RUNNING_CURRENT_PU = 1.3;
 /** The current has settled when it changes by less than this fraction over the settling time. */
 const SETTLED_CHANGE_RATIO = 0.07;
 const MIN_SETTLING_TIME_S = 0.5;
+const MIN_SETTLED_S = 0.2;
 const SETTLING_TO_ELAPSED_RATIO = 0.25;
 /** A second peak of this ratio, this soon, that falls again is the changeover from star to delta. */
 const CHANGEOVER_RISE_RATIO = 1.4;
@@ -26,7 +27,7 @@ const MIN_STARTING_CURRENT_PU = 1.5;
 /** A dry run does not divide the current by this much; the end of a start does. */
 const MIN_INRUSH_RATIO = 3.3;
 /** A recording that joins a soft start shows a later peak of this multiple of its first current. */
-const MIN_LATE_PEAK_RATIO = 2;
+const MIN_LATE_PEAK_RATIO = 1.45;
 /** The voltage sag that shows a starting current, with and without a low power factor to confirm it. */
 const CONFIRMED_SAG_RATIO = 0.97;
 const UNCONFIRMED_SAG_RATIO = 0.92;
@@ -49,7 +50,10 @@ function isSettled(segments: readonly Segment[], index: number): boolean {
   const settledS = segment.startS + Math.max(MIN_SETTLING_TIME_S, SETTLING_TO_ELAPSED_RATIO * elapsedS);
   let laterIndex = index;
   while (laterIndex < segments.length - 1 && (segments[laterIndex]?.startS ?? NaN) < settledS) laterIndex++;
-  return Math.abs((segments[laterIndex]?.meanCurrentA ?? NaN) / segment.meanCurrentA - 1) <= SETTLED_CHANGE_RATIO;
+  const later = segments[laterIndex];
+  // A fall at the very end of a run can be the stop itself.
+  if (!later || later.startS - segment.startS < MIN_SETTLED_S) return false;
+  return Math.abs(later.meanCurrentA / segment.meanCurrentA - 1) <= SETTLED_CHANGE_RATIO;
 }
 
 /** Returns the first index from `fromIndex` at which the current has settled below its peak or `runningLimitA`, or -1. */
@@ -72,8 +76,9 @@ function findStartEnd(run: Run): { endIndex: number; hasChangeover: boolean } {
   const fallen = run.segments[fallIndex];
   if (!fallen) return { endIndex: -1, hasChangeover: false };
   const changeoverIndex = run.segments.findIndex(
-    ({ startS, meanCurrentA }, index) =>
+    ({ startS, meanCurrentA, currentUnbalancePct }, index) =>
       index > fallIndex &&
+      !(currentUnbalancePct > MAX_STALL_UNBALANCE_PCT) &&
       startS <= fallen.startS + MAX_CHANGEOVER_DELAY_S &&
       meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
       !(meanCurrentA <= runningLimitA),
