@@ -16,7 +16,7 @@ export function DeviceHeader(): ReactElement {
   return (
     <Header
       title={name}
-      subtitle={`${getEnumLabel(DEVICE_TYPE_LABELS, type)} · Firmware ${firmware}`}
+      subtitle={`${getEnumLabel(DEVICE_TYPE_LABELS, type)} · Firmware\u00A0${firmware}`}
       onBack={() => router.dismissTo('/')}
       action={<LinkBadge />}
     >
