@@ -31,7 +31,8 @@ export function DeviceLayout(): ReactElement {
         <SettingsProvider>
           <EventLogProvider>
             <TripsProvider>
-              <Stack screenOptions={{ headerShown: false }} />
+              {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
+              <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
             </TripsProvider>
           </EventLogProvider>
         </SettingsProvider>

@@ -57,7 +57,14 @@ export function AppRoot(): ReactElement | null {
       <StorageContext value={state.storage}>
         <SessionManagerProvider>
           <SheetHost>
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+            {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                fullScreenGestureEnabled: false,
+                contentStyle: { backgroundColor: colors.background },
+              }}
+            />
           </SheetHost>
           <ToastHost />
         </SessionManagerProvider>
