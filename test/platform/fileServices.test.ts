@@ -21,7 +21,7 @@ jest.mock('react-native-ble-plx', () => {
 // The statement methods that drizzle's Expo driver calls, over sql.js.
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => {
-    const client = new (await require('sql.js/dist/sql-wasm-inline.js')()).Database();
+    const client = new (await jest.requireActual('sql.js/dist/sql-wasm-inline.js')()).Database();
     return {
       prepareSync: (sql) => ({
         executeSync: (params) => client.run(sql, params),

@@ -16,7 +16,7 @@ type FileContentState =
 const INITIAL_STATE: FileContentState = { status: 'loading', fraction: 0 };
 
 /** Reads and parses a saved file that is not a report. */
-export async function loadFileContent(
+async function loadFileContent(
   savedFiles: SavedFiles,
   paths: FilePaths,
   options: ParseOptions = {},
