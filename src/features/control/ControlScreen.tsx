@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { CONTROL_ACTION_LABELS, type ControlAction } from '@/domain/control';
 import { DeviceScreen } from '@/features/dashboard/DeviceScreen';
+import { CurrentTripLink } from '@/features/graphs/trips/CurrentTripLink';
 import { getControlDisabledReason } from '@/session/controlAvailability';
 import { useSessionState } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
@@ -71,6 +72,7 @@ export function ControlScreen(): ReactElement {
         <Text variant="caption" color="textSecondary" align="center" style={styles.stopCaption}>
           {stopCaption}
         </Text>
+        <CurrentTripLink />
       </Card>
       <CardGroup>
         {LISTED_COMMANDS.map((command) => (

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SessionContext } from '@/session/SessionContext';
 import { useSessionManager } from '@/session/SessionManagerProvider';
 
+import { LiveProvider } from '../graphs/live/LiveProvider';
 import { TripsProvider } from '../graphs/trips/TripsProvider';
 import { EventLogProvider } from '../logs/EventLogProvider';
 import { SettingsProvider } from '../settings/SettingsProvider';
@@ -31,8 +32,10 @@ export function DeviceLayout(): ReactElement {
         <SettingsProvider>
           <EventLogProvider>
             <TripsProvider>
-              {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
-              <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+              <LiveProvider>
+                {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
+                <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+              </LiveProvider>
             </TripsProvider>
           </EventLogProvider>
         </SettingsProvider>

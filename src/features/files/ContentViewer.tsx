@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { FileContent } from '@/domain/fileContent';
 import type { SavedFile } from '@/storage/schema';
-import { Screen } from '@/ui/Screen';
 
-import { AppHeader } from '../dashboard/AppHeader';
-import { RecordingView } from '../graphs/RecordingView';
+import { GraphViewer } from '../graphs/GraphViewer';
+import { SettingsViewer } from '../settings/files/SettingsViewer';
 import { StatusViewer } from './StatusViewer';
 
 interface ContentViewerProps {
@@ -19,16 +18,10 @@ export function ContentViewer({ file, content }: ContentViewerProps): ReactEleme
     case 'status':
       return <StatusViewer content={content} />;
     case 'graph':
-      return (
-        <Screen isScrollable={false}>
-          <RecordingView
-            recording={content.recording}
-            renderFullScreenHeader={(exitFullScreen) => <AppHeader title={file.name} onBack={exitFullScreen} />}
-          />
-        </Screen>
-      );
-    case 'log':
+      return <GraphViewer recording={content.recording} name={file.name} />;
     case 'settings':
+      return <SettingsViewer fileId={file.id} content={content} />;
+    case 'log':
       return null;
   }
 }

@@ -15,12 +15,10 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SPACING } from '@/ui/theme';
-import { useNow } from '@/ui/useNow';
+import { DAY_LABEL_REFRESH_MS, useNow } from '@/ui/useNow';
 
 import { FILE_KINDS } from './fileKinds';
 import { groupByDay, type ListItem } from './listItems';
-
-const DAY_LABEL_REFRESH_MS = 60_000;
 
 interface FileRowProps {
   file: SavedFile;

@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 
 import { DeviceScreen } from '../dashboard/DeviceScreen';
 import { useSaveFile } from '../files/useSaveFile';
+import { CurrentTripLink } from '../graphs/trips/CurrentTripLink';
 import { useRatedCurrentA } from '../settings/SettingsProvider';
 import { getUnmeasuredChannels } from './readings';
 import { ReadingsView } from './ReadingsView';
@@ -27,6 +28,7 @@ export function ReadingsScreen(): ReactElement {
 
   return (
     <DeviceScreen>
+      <CurrentTripLink />
       <ReadingsView
         status={status}
         unmeasuredChannels={lastStatus ? getUnmeasuredChannels(lastStatus) : []}

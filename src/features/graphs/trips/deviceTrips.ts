@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { getDeviceIdentity, type DeviceIdentity } from '@/domain/device';
+import { isInRange } from '@/domain/measurement';
 import { transposeSamples, type Recording } from '@/domain/recording';
 import type { TransferOptions } from '@/domain/transfer';
 import type { TripHeader, TripRecord } from '@/domain/tripRecord';
@@ -27,7 +28,7 @@ function createTripRecording({ samples, at, cause, ratedCurrentA }: TripRecord, 
     timeOrigin: at,
     device,
     trip: { timeS: 0, cause },
-    ratedCurrentA: ratedCurrentA !== null && Number.isFinite(ratedCurrentA) && ratedCurrentA > 0 ? ratedCurrentA : null,
+    ratedCurrentA: isInRange(ratedCurrentA) && ratedCurrentA > 0 ? ratedCurrentA : null,
     waveformFrequencyHz: null,
   };
 }

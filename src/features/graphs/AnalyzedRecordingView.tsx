@@ -1,0 +1,46 @@
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Recording } from '@/domain/recording';
+import { EmptyState } from '@/ui/EmptyState';
+import { formatCount } from '@/ui/formatNumber';
+
+import { AppHeader } from '../dashboard/AppHeader';
+import { ComtradeExportButton } from './ComtradeExportButton';
+import { FindingCard } from './finding/FindingCard';
+import { RecordingView } from './RecordingView';
+import { useAnalysis } from './useAnalysis';
+
+interface AnalyzedRecordingViewProps {
+  recording: Recording;
+  /** The title of the full screen, and the name of the export. */
+  name: string;
+  below?: ReactNode;
+}
+
+/** A complete recording with its finding and its export, for a trip and for a graph file. */
+export function AnalyzedRecordingView({ recording, name, below }: AnalyzedRecordingViewProps): ReactElement {
+  const analysis = useAnalysis(recording);
+  const sampleCount = recording.timesS.length;
+  if (analysis === null) {
+    return (
+      <EmptyState icon={ScanSearch} title="Checking the graph" message={formatCount(sampleCount, 'sample')} isBusy />
+    );
+  }
+
+  const { finding } = analysis;
+  return (
+    <RecordingView
+      recording={recording}
+      shadedInterval={finding?.interval}
+      above={finding && <FindingCard finding={finding} deviceCause={recording.trip?.cause ?? null} />}
+      below={
+        <>
+          {sampleCount > 0 && <ComtradeExportButton recording={recording} name={name} />}
+          {below}
+        </>
+      }
+      renderFullScreenHeader={(exitFullScreen) => <AppHeader title={name} onBack={exitFullScreen} />}
+    />
+  );
+}

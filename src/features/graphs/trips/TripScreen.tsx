@@ -1,0 +1,137 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Download from 'lucide-react-native/icons/download';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+
+import type { TripHeader } from '@/domain/tripRecord';
+import { useSessionState } from '@/session/SessionContext';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { HeaderButton } from '@/ui/Header';
+import { DAY_LABEL_REFRESH_MS, useNow } from '@/ui/useNow';
+
+import { AppHeader } from '../../dashboard/AppHeader';
+import { DeviceScreen } from '../../dashboard/DeviceScreen';
+import { createDefaultName } from '../../files/contentMetadata';
+import { useSaveFile } from '../../files/useSaveFile';
+import { goBack } from '../../startup/goBack';
+import { TransferCard } from '../../transfer/TransferCard';
+import { useTransfer, useTransferStatus } from '../../transfer/useTransfer';
+import { AnalyzedRecordingView } from '../AnalyzedRecordingView';
+import { loadTrip, type TripReference, type TripResult } from './loadTrip';
+import { useDeviceTrips } from './TripsProvider';
+import { formatTripTime, getCauseLabel } from './tripTexts';
+
+function OverwrittenNotice(): ReactElement {
+  return (
+    <EmptyState
+      icon={ChartLine}
+      tone="neutral"
+      title="This graph has been overwritten"
+      message="The device keeps graphs of its latest trips only. Logs still has the values at the moment of this trip."
+    >
+      <Button label="Go back" variant="secondary" onPress={goBack} />
+    </EmptyState>
+  );
+}
+
+interface NotRecordedNoticeProps {
+  newestHeader: TripHeader | null;
+  nowMs: number;
+  onRetry: () => void;
+}
+
+function NotRecordedNotice({ newestHeader, nowMs, onRetry }: NotRecordedNoticeProps): ReactElement {
+  const newestText = newestHeader
+    ? `Its newest graph is of an earlier trip: ${getCauseLabel(newestHeader)}, ${formatTripTime(newestHeader, nowMs)}.`
+    : 'It holds no trip graphs.';
+  return (
+    <EmptyState
+      icon={ChartLine}
+      tone="neutral"
+      title="No graph of this trip"
+      message={`The device has not stored one yet. ${newestText}`}
+    >
+      <Button label="Retry" onPress={onRetry} />
+      {newestHeader && (
+        <Button
+          label="Open the earlier trip"
+          variant="secondary"
+          onPress={() => router.replace(`/device/trips/${newestHeader.id}`)}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function TripView({ reference }: { reference: TripReference }): ReactElement {
+  const trips = useDeviceTrips();
+  const transfer = useTransfer();
+  const hasFailed = useTransferStatus(transfer) === 'failed';
+  const deviceName = useSessionState((state) => state.info.name);
+  const nowMs = useNow(DAY_LABEL_REFRESH_MS);
+  const { saveFile, isSaving } = useSaveFile();
+  const [header, setHeader] = useState<TripHeader | null>(null);
+  const [result, setResult] = useState<TripResult | null>(null);
+
+  const startDownload = useCallback(() => {
+    void transfer.run(async (options) =>
+      setResult(await loadTrip(trips, reference, { ...options, onHeader: setHeader })),
+    );
+  }, [transfer, trips, reference]);
+  useEffect(startDownload, [startDownload]);
+
+  function retryDownload(): void {
+    setResult(null);
+    startDownload();
+  }
+
+  const content = result?.status === 'loaded' ? ({ kind: 'graph', recording: result.recording } as const) : null;
+  return (
+    <DeviceScreen
+      isScrollable={content === null}
+      header={
+        <AppHeader
+          title={header ? `Trip: ${getCauseLabel(header).toLowerCase()}` : 'Trip graph'}
+          subtitle={header ? `${deviceName} · ${formatTripTime(header, nowMs)}` : deviceName}
+          onBack={goBack}
+          action={
+            content && (
+              <HeaderButton label="Save" icon={Download} isLoading={isSaving} onPress={() => void saveFile(content)} />
+            )
+          }
+        />
+      }
+    >
+      {content && <AnalyzedRecordingView recording={content.recording} name={createDefaultName(content)} />}
+      {result?.status === 'overwritten' && <OverwrittenNotice />}
+      {result?.status === 'not_recorded' && (
+        <NotRecordedNotice newestHeader={result.newestHeader} nowMs={nowMs} onRetry={retryDownload} />
+      )}
+      {result === null && (
+        <>
+          <EmptyState
+            icon={ChartLine}
+            tone={hasFailed ? 'neutral' : 'accent'}
+            title={hasFailed ? 'The graph is still on the device' : 'Getting the graph'}
+            message="Stay near the device until the download ends."
+            isBusy={!hasFailed}
+          />
+          <TransferCard
+            transfer={transfer}
+            title="Downloading the trip"
+            recordName="sample"
+            onRetry={retryDownload}
+            onCancel={goBack}
+          />
+        </>
+      )}
+    </DeviceScreen>
+  );
+}
+
+/** The route's `id` is a trip id, or "current". */
+export function TripScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <TripView key={id} reference={id === 'current' ? id : Number(id)} />;
+}
