@@ -4,6 +4,7 @@ import type { FileContent } from '@/domain/fileContent';
 import type { SavedFile } from '@/storage/schema';
 
 import { GraphViewer } from '../graphs/GraphViewer';
+import { LogViewer } from '../logs/LogViewer';
 import { SettingsViewer } from '../settings/files/SettingsViewer';
 import { StatusViewer } from './StatusViewer';
 
@@ -22,6 +23,6 @@ export function ContentViewer({ file, content }: ContentViewerProps): ReactEleme
     case 'settings':
       return <SettingsViewer fileId={file.id} content={content} />;
     case 'log':
-      return null;
+      return <LogViewer content={content} />;
   }
 }

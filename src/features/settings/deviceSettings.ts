@@ -66,6 +66,12 @@ export class DeviceSettings {
     this.store.setState({ pendingValues });
   }
 
+  /** Leaves a setting that awaits its read-back unchanged. */
+  discardPendingValues(codes: readonly number[]): void {
+    const deviceValues = this.store.getState().snapshot?.settings ?? [];
+    this.setPendingValues(deviceValues.filter(({ code }) => codes.includes(code)));
+  }
+
   /** Turns the values from before the last write into pending edits. */
   revertLastWrite(): void {
     const outcomes = this.store.getState().lastWrite ?? [];

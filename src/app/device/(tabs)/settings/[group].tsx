@@ -1,0 +1,1 @@
+export { SettingsGroupScreen as default } from '@/features/settings/SettingsGroupScreen';

@@ -1,0 +1,1 @@
+export { DeviceComparisonScreen as default } from '@/features/settings/files/DeviceComparisonScreen';

@@ -1,0 +1,1 @@
+export { FileComparisonScreen as default } from '@/features/settings/files/FileComparisonScreen';
