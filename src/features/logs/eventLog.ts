@@ -5,7 +5,6 @@ import type { LogEvent } from '@/domain/logEvent';
 import type { IndexRange, TransferOptions, TransferProgress } from '@/domain/transfer';
 import type { Unsubscribe } from '@/services/deviceLink';
 import type { Session } from '@/session/session';
-import { isActive } from '@/session/sessionState';
 
 import { readTableRange } from '../transfer/readTableRange';
 import type { Transfer } from '../transfer/transfer';
@@ -81,7 +80,7 @@ export class EventLog {
 
   /** Fetches a few new events with no progress display, and downloads the rest unless the user has to resume. */
   private async refresh(): Promise<void> {
-    if (this.isRefreshing || !isActive(this.session.store.getState())) return;
+    if (this.isRefreshing) return;
     this.isRefreshing = true;
     try {
       if (this.ranges !== null) await this.readNewEvents(this.ranges, FIRST_PAGE_SIZE, {});

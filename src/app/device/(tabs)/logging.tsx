@@ -1,0 +1,1 @@
+export { LoggingScreen as default } from '@/features/logging/LoggingScreen';

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+
+import { parseIntegerInRange } from '@/domain/numberInput';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { TextField } from '@/ui/TextField';
+
+const INTERVAL_RANGE_S = { min: 1, max: 3600 };
+
+export const INTERVAL_HINT = `${INTERVAL_RANGE_S.min}–${INTERVAL_RANGE_S.max} s`;
+
+interface IntervalSheetProps {
+  initialIntervalS: number;
+  onChange: (intervalS: number) => void;
+  onClose: () => void;
+}
+
+export function IntervalSheet({ initialIntervalS, onChange, onClose }: IntervalSheetProps): ReactElement {
+  const [text, setText] = useState(String(initialIntervalS));
+  const intervalS = parseIntegerInRange(text, INTERVAL_RANGE_S);
+
+  function confirm(): void {
+    if (intervalS === null) return;
+    onChange(intervalS);
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      title="Logging interval"
+      subtitle="A shorter interval shows more detail and fills the memory sooner"
+      confirmLabel="Done"
+      isConfirmDisabled={intervalS === null}
+      onConfirm={confirm}
+      onCancel={onClose}
+    >
+      <TextField
+        label="Time between records"
+        unit="s"
+        inputMode="numeric"
+        autoFocus
+        selectTextOnFocus
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={confirm}
+        hint={INTERVAL_HINT}
+        error={intervalS === null && text !== '' ? `Enter a whole number, ${INTERVAL_HINT}` : null}
+      />
+    </ConfirmSheet>
+  );
+}
