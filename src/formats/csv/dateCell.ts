@@ -1,5 +1,6 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getWallClockMs, type Timestamp } from '@/domain/timestamp';
 
@@ -11,6 +12,7 @@ const MS_PER_DAY = 86_400_000;
 /** Captures the date, hours, minutes, seconds, AM or PM, and the UTC offset. */
 const DATE_TIME =
   /^(.{6,30}?)[T\s,]+(\d\d?):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?\s*([AP]M)?\s*((?:Z|UTC|GMT)?(?:[+-][01]?\d(?::?[0-5]\d)?)?)$/i;
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const UTC_OFFSET = /([+-])(\d\d??):?(\d\d)?$/;
 
 /** A spreadsheet's day count for the years 1954 to 2091. */
@@ -61,7 +63,10 @@ export function parseTimestamp(cell: string, order: DateOrder): Timestamp | null
 /** Returns the epoch time of the date's midnight in UTC. */
 function parseDate(text: string, order: DateOrder): number | null {
   const fields = text.split(/[\s./,-]+/).filter((field) => field !== '');
-  const date = parse(fields.join(' '), getDateFormat(text, fields, order), REFERENCE_DATE);
+  // parseISO is several times faster than parse, and reads every row of a log that the app wrote.
+  const date = ISO_DATE.test(text)
+    ? parseISO(text)
+    : parse(fields.join(' '), getDateFormat(text, fields, order), REFERENCE_DATE);
   return isValid(date) ? Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) : null;
 }
 

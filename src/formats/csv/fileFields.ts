@@ -29,13 +29,13 @@ export class FileFields {
       const rowByCell = this.rowByCellByColumn.get(column) ?? new Map<string, Row>();
       this.rowByCellByColumn.set(column, rowByCell);
       let previousCell: string | undefined;
-      for (const row of rows) {
-        const cell = row.cells[index] ?? '';
-        if (cell === previousCell) continue;
+      rows.forEach((row) => {
+        const cell = row.cells[index];
+        if (cell === previousCell || cell === undefined) return;
         previousCell = cell;
-        if (isBlank(cell) || rowByCell.has(cell) || rowByCell.size >= MAX_DISTINCT_CELL_COUNT) continue;
+        if (isBlank(cell) || rowByCell.has(cell) || rowByCell.size >= MAX_DISTINCT_CELL_COUNT) return;
         rowByCell.set(cell, row);
-      }
+      });
     }
   }
 

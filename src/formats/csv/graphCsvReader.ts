@@ -23,8 +23,6 @@ import { getHeaderConversion, type Header } from './header';
 import { parseMeasurementKeyword, parseNumber } from './numberCell';
 import { assertHasRows, createCellError, type Row, type Table } from './table';
 
-const ZERO = /^0[.,]?0*$/;
-
 export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promise<ParsedFile> {
   const timeHeader = table.getHeader(SAMPLE_TIME);
   const { convert: convertToSeconds } = getHeaderConversion(timeHeader, SAMPLE_TIME);
@@ -92,35 +90,36 @@ async function createReader(table: Table, channels: ChannelHeader[], checkpoint:
 
 /**
  * Returns the values under `header` in the header's own unit, with NaN where not measured. Converting the cells takes
- * half of the time of reading a file, so `Float64Array` converts them in one native call, and only a cell that gives
- * NaN or 0 goes through the full rules.
+ * half of the time of reading a file, so `Float64Array` converts them in one native call, and only a cell that it
+ * cannot read goes through the full rules.
  */
 function readColumn(reader: CellReader, rows: Row[], header: Header): Float64Array {
   const { index } = header;
   const { decimalSeparator } = reader;
-  const cells: unknown[] =
+  const cells =
     decimalSeparator === '.'
       ? rows.map((row) => row.cells[index])
       : rows.map((row) => convertToPointDecimal(row.cells[index] ?? '', decimalSeparator));
-  const values = new Float64Array(cells as number[]);
-  if (!values.includes(NaN) && !values.includes(0)) return values;
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
-    values[rowIndex] ||= readCell(reader, rows[rowIndex] as Row, header);
+  const values = new Float64Array(cells as unknown[] as number[]);
+  // The conversion reads a blank cell as 0.
+  for (let rowIndex = values.indexOf(0); rowIndex !== -1; rowIndex = values.indexOf(0, rowIndex + 1)) {
+    if (cells[rowIndex]?.trim() === '') values[rowIndex] = NaN;
   }
+  if (!values.includes(NaN)) return values;
+  rows.forEach((row, rowIndex) => {
+    if (cells[rowIndex] !== '' && Number.isNaN(values[rowIndex])) values[rowIndex] = readCell(reader, row, header);
+  });
   return values;
 }
 
-/** Returns an empty string for a cell that needs the full rules, because its point can be a thousands separator. */
-function convertToPointDecimal(cell: string, separator: ',' | null): string {
-  if (cell.includes('.')) return '';
+/** Returns undefined for a cell that needs the full rules, because its point can be a thousands separator. */
+function convertToPointDecimal(cell: string, separator: ',' | null): string | undefined {
+  if (cell.includes('.')) return undefined;
   return separator === null ? cell : cell.replace(',', '.');
 }
 
 function readCell(reader: CellReader, row: Row, header: Header): number {
-  const cell = row.cells[header.index] ?? '';
-  if (cell === '') return NaN;
-  if (ZERO.test(cell)) return 0;
-  const keywordValue = parseMeasurementKeyword(cell);
+  const keywordValue = parseMeasurementKeyword(row.cells[header.index] ?? '');
   return keywordValue === undefined ? reader.readUnconvertedNumber(row, header) : (keywordValue ?? NaN);
 }
 

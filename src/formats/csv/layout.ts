@@ -38,7 +38,9 @@ export function detectLayout(text: string, knownColumns: readonly Column[]): Lay
     return rows.map((cells, rowIndex): Candidate => {
       const headers = cells.map((cell, index) => parseHeader(cell.slice(0, MAX_HEADER_LENGTH), index));
       const isKnown = ({ keyword }: Header): boolean => knownKeywords.has(keyword);
-      const dataHeaders = headers.some(isKnown) ? headers.filter((h) => isKnown(h) || h.unit !== null) : [];
+      const dataHeaders = headers.some(isKnown)
+        ? headers.filter((header) => isKnown(header) || header.unit !== null)
+        : [];
       const namedCount = headers.filter((header) => header.text !== '').length;
       const sameWidthCount = rows.filter((row) => row.length === cells.length).length;
       return {

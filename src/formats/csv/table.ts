@@ -115,14 +115,16 @@ export class Table {
 
   private selectDataRows(cellRows: string[][], firstRowNumber: number): Row[] {
     const { headerRowNumber, headers } = this.layout;
+    const columnCount = headers.length;
     const rows: Row[] = [];
-    cellRows.forEach((cells, index) => {
+    for (let index = Math.max(0, headerRowNumber + 1 - firstRowNumber); index < cellRows.length; index++) {
+      const cells = cellRows[index] ?? [];
+      // The first cell settles almost every row, without a call for each cell.
+      if (!cells[0]?.trim() && cells.every(isBlank)) continue;
       const number = firstRowNumber + index;
-      const hasText = cells[0]?.trim() !== '' || !cells.every(isBlank);
-      if (number <= headerRowNumber || !hasText) return;
-      if (cells.length !== headers.length) this.assertCellCount(cells, number);
+      if (cells.length !== columnCount) this.assertCellCount(cells, number);
       rows.push({ number, cells });
-    });
+    }
     return rows;
   }
 
