@@ -144,6 +144,16 @@ export class SimulatedDevice {
     this.firmware.advanceToNow().writeSettings([{ code: SETTING_CODES[name], value: scaledValue }]);
   }
 
+  /** Sets the device's clock to the phone's plus `clockOffsetMs`. The app notices on its next connection. */
+  setClockOffset(clockOffsetMs: number): void {
+    this.firmware.advanceToNow().setClock(Math.round((Date.now() + clockOffsetMs) / 1000));
+  }
+
+  /** Starts a recording as another operator would, which erases the previous one. */
+  startLogging(): void {
+    this.firmware.advanceToNow().startLogging();
+  }
+
   /** See `DeviceConfig.fixedReadings`. */
   setFixedReadings(fixedReadings: Partial<SampleValues>): void {
     this.firmware.config.fixedReadings = fixedReadings;
