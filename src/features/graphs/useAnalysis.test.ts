@@ -1,0 +1,21 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { createMotorRecording } from '../../../test/helpers/motorRecording';
+import { useAnalysis } from './useAnalysis';
+
+beforeEach(() => jest.useFakeTimers());
+
+test('analyzes a trip in the first render', () => {
+  const { result } = renderHook(useAnalysis, { initialProps: createMotorRecording(3000) });
+
+  expect(result.current.finding.cause).toBe('none');
+});
+
+test('analyzes a long recording in a later task', () => {
+  const { result } = renderHook(useAnalysis, { initialProps: createMotorRecording(60_001) });
+  expect(result.current).toBeNull();
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(result.current.finding.cause).toBe('none');
+});
