@@ -174,6 +174,20 @@ test('printToPdf returns the PDF and deletes its cache file', async () => {
   expect(Paths.cache.list()).toEqual([]);
 });
 
+test("printToPdf prints A4 with margins, at a text size that ignores the phone's setting", async () => {
+  printToFileAsync.mockResolvedValue({ uri: createCacheFile('print.pdf').uri });
+
+  await fileServices.printToPdf('<p>Report</p>');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: '<p>Report</p>',
+    width: 595,
+    height: 842,
+    margins: { top: 40, right: 40, bottom: 40, left: 40 },
+    textZoom: 100,
+  });
+});
+
 test('captureView decodes the PNG without a cache file', async () => {
   const view = {};
   captureRef.mockResolvedValue('AQID');
