@@ -2,7 +2,7 @@ import { CONTROL_ACTION_LABELS } from './control';
 import type { DeviceType } from './device';
 import { getEnumLabel, isUnknownEnumValue } from './enumValue';
 import { POWER_CHANGE_LABELS, type LogEventDetail, type LogEventKind } from './logEvent';
-import { getSettingDefinition } from './settings/catalogue';
+import { identifySetting } from './settings/settingParam';
 import { TRIP_CAUSE_LABELS } from './tripCause';
 
 export const LOG_EVENT_KIND_LABELS: Readonly<Record<LogEventKind, string>> = {
@@ -20,7 +20,7 @@ export function describeEvent(event: LogEventDetail, deviceType: DeviceType): st
     case 'command':
       return `${getEnumLabel(CONTROL_ACTION_LABELS, event.action)} command`;
     case 'setting':
-      return `${getSettingDefinition(deviceType, event.settingCode)?.name ?? `Setting ${event.settingCode}`} changed`;
+      return `${identifySetting(deviceType, event.settingCode).name} changed`;
     case 'power': {
       const label = getEnumLabel(POWER_CHANGE_LABELS, event.change);
       return isUnknownEnumValue(event.change) ? `${label} power event` : label;

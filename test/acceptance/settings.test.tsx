@@ -141,6 +141,7 @@ describe('editing', () => {
     await connectToDevice('Heater bank');
     await openTab('Settings');
     await advanceTime(READ_TIME_MS);
+    await pressButton('Current');
 
     expect(screen.getByText('No changes')).toBeOnTheScreen();
   });

@@ -12,6 +12,8 @@ export type SettingGroup = keyof typeof SETTING_GROUP_LABELS;
 export interface SettingOption {
   value: number;
   label: string;
+  /** Replaces `label` in a list of the options. */
+  shortLabel?: string;
 }
 
 /** What the app knows about a setting. The device reports its value and range. Every value is a scaled integer. */

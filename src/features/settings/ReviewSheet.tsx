@@ -46,7 +46,7 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactElement 
       {protectionChanges.length > 0 && (
         <Banner
           title="This switches a protection off"
-          message={`The motor is no longer protected by: ${formatNames(protectionChanges)}.`}
+          message={`${formatNames(protectionChanges)} will no longer protect the motor.`}
         />
       )}
       {linkChanges.length > 0 && (

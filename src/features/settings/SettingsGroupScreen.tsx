@@ -1,6 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { DISPLAY_GROUP_LABELS, DISPLAY_GROUPS } from '@/domain/settings/settingParam';
 import { useSessionState } from '@/session/SessionContext';
@@ -13,16 +12,15 @@ import { SettingList } from './SettingList';
 import { getMarkedParams } from './settingMarks';
 import { SettingsPage } from './SettingsPage';
 import { useSettingsState } from './SettingsProvider';
+import { useHasShortLabels } from './useHasShortLabels';
 import { useReadFromDevice } from './useReadFromDevice';
-
-/** Below this width, in points at the default text size, the full label would break the title "Communication". */
-const MIN_WIDTH_FOR_FULL_LABEL = 370;
+import { WriteBar } from './WriteBar';
 
 function GroupHeader({ title }: { title: string }): ReactElement {
   const { snapshot } = useSettingsState();
   const deviceName = useSessionState((state) => state.info.name);
   const { requestRead, isReading, disabledReason, sheet } = useReadFromDevice();
-  const { width, fontScale } = useWindowDimensions();
+  const hasShortLabels = useHasShortLabels();
   return (
     <>
       <AppHeader
@@ -31,7 +29,7 @@ function GroupHeader({ title }: { title: string }): ReactElement {
         onBack={goBack}
         action={
           <HeaderButton
-            label={isReading || width / fontScale < MIN_WIDTH_FOR_FULL_LABEL ? 'Read' : 'Read from device'}
+            label={isReading || hasShortLabels ? 'Read' : 'Read from device'}
             accessibilityLabel="Read from device"
             accessibilityHint={disabledReason ?? undefined}
             isLoading={isReading}
@@ -51,7 +49,7 @@ export function SettingsGroupScreen(): ReactElement {
   const group = DISPLAY_GROUPS.find((candidate) => candidate === groupName);
   if (group === undefined) return <Redirect href="/device/settings" />;
   return (
-    <SettingsPage header={<GroupHeader title={DISPLAY_GROUP_LABELS[group]} />}>
+    <SettingsPage header={<GroupHeader title={DISPLAY_GROUP_LABELS[group]} />} footer={<WriteBar />}>
       <SettingList params={params.filter((param) => param.group === group)} />
     </SettingsPage>
   );

@@ -17,18 +17,19 @@ import { WriteBar } from './WriteBar';
 
 interface SettingsPageProps {
   header?: ReactNode;
-  /** Replaces the `WriteBar`. */
+  /** Defaults to the `WriteBar`, once there is an edit or a write. */
   footer?: ReactNode;
   /** Shown once the device has reported its settings. */
   children: ReactNode;
 }
 
 /** A `DeviceScreen` with the loading, error and unknown-outcome states that every settings screen shares. */
-export function SettingsPage({ header, footer = <WriteBar />, children }: SettingsPageProps): ReactElement {
+export function SettingsPage({ header, footer, children }: SettingsPageProps): ReactElement {
   const deviceSettings = useDeviceSettings();
-  const { snapshot, readError, activeWrite } = useSettingsState();
+  const { snapshot, readError, pendingValues, activeWrite, lastWrite } = useSettingsState();
   const isConnected = useSessionState((state) => state.link === 'connected');
   const isReadOnly = useSessionState((state) => state.info.isReadOnly);
+  const hasEditOrWrite = pendingValues.size > 0 || activeWrite !== null || lastWrite !== null;
   const retry = { label: 'Retry', onPress: () => void deviceSettings.refreshSettings() };
 
   function renderPlaceholder(): ReactElement {
@@ -49,7 +50,7 @@ export function SettingsPage({ header, footer = <WriteBar />, children }: Settin
     return <DeviceScreen header={header}>{renderPlaceholder()}</DeviceScreen>;
   }
   return (
-    <DeviceScreen header={header} footer={isReadOnly ? null : footer}>
+    <DeviceScreen header={header} footer={isReadOnly ? null : (footer ?? (hasEditOrWrite && <WriteBar />))}>
       {activeWrite?.isInterrupted && (
         <Banner
           title="Outcome unknown"

@@ -15,6 +15,7 @@ import { describePendingProblem, getSettingsWriteDisabledReason } from './descri
 import { ReviewSheet } from './ReviewSheet';
 import { useDeviceSettings, useSettingsState } from './SettingsProvider';
 import type { SettingsState } from './settingsState';
+import { useHasShortLabels } from './useHasShortLabels';
 
 interface Summary {
   title: string;
@@ -42,6 +43,7 @@ export function WriteBar(): ReactElement {
   const state = useSettingsState();
   const disabledReason = useSessionState(getWriteDisabledReason) ?? getSettingsWriteDisabledReason(state);
   const [isReviewing, setIsReviewing] = useState(false);
+  const hasShortLabels = useHasShortLabels();
   const { activeWrite, pendingValues, lastWrite } = state;
   const problem = describePendingProblem(state);
   const { title, detail } = getSummary(state, problem === null ? disabledReason : 'Correct this first');
@@ -71,12 +73,12 @@ export function WriteBar(): ReactElement {
           />
         ) : (
           <Button
-            label="Write to device"
+            label={hasShortLabels ? 'Write' : 'Write to device'}
+            accessibilityLabel="Write to device"
             icon={Upload}
             isDisabled={disabledReason !== null}
             accessibilityHint={disabledReason ?? undefined}
             onPress={() => setIsReviewing(true)}
-            style={styles.writeButton}
           />
         )}
       </View>
@@ -86,8 +88,6 @@ export function WriteBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  // The button wraps to its own line where the summary would get less than flexBasis.
-  summary: { flexGrow: 4, flexBasis: 100 },
-  writeButton: { flexGrow: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  summary: { flex: 1 },
 });

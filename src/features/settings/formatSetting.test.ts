@@ -8,7 +8,7 @@ test.each([
   ['dryRunThreshold', 10, 90, '10–90%'],
   ['jamDelay', 5, 100, '0.5–10.0\u00A0s in steps of 0.5'],
   ['bluetoothPower', -20, 4, '−20 to 4\u00A0dBm'],
-  ['tripClass', 10, 30, 'Class 10, Class 20 or Class 30'],
+  ['tripClass', 10, 30, '10, 20 or 30'],
   ['dryRunProtection', 1, 1, 'On'],
 ])('formats the range of %s from %i to %i as "%s"', (name, min, max, expected) => {
   expect(formatRange({ ...identifySetting('pump_controller', SETTING_CODES[name]), min, max })).toBe(expected);

@@ -30,7 +30,7 @@ export function formatRange(setting: DefinedSetting & SettingRange): string {
   const { definition, min, max } = setting;
   if (definition === null) return `${formatNumber(min)} to ${formatNumber(max)}`;
   if (definition.options.length > 0) {
-    const labels = getAllowedOptions(definition, setting).map(({ label }) => label);
+    const labels = getAllowedOptions(definition, setting).map(({ label, shortLabel = label }) => shortLabel);
     return formatList(labels, 'or');
   }
   const range = `${formatBareNumber(definition, min)}${min < 0 ? ' to ' : '–'}${formatValue(setting, max)}`;

@@ -1,7 +1,7 @@
 import type { DeviceIdentity } from '@/domain/device';
 import type { SettingsContent } from '@/domain/fileContent';
 import { getSettingDefinition } from '@/domain/settings/catalogue';
-import { SETTING_GROUP_LABELS } from '@/domain/settings/settingDefinition';
+import { DISPLAY_GROUP_LABELS, identifySetting } from '@/domain/settings/settingParam';
 import type { SettingRecord } from '@/domain/settings/settingRecord';
 
 import type { ParsedFile } from '../fileParts';
@@ -42,10 +42,10 @@ export const SETTINGS_COLUMNS: readonly Column[] = [
 export function writeSettingsCsv(content: SettingsContent, checkpoint: Checkpoint): Promise<Uint8Array> {
   const { device, readAt, settings } = content;
   const getFields = ({ code, value, min, max }: SettingRecord): Field[] => {
-    const definition = getSettingDefinition(device.type, code);
+    const { name, group, definition } = identifySetting(device.type, code);
     return [
-      [GROUP, definition ? SETTING_GROUP_LABELS[definition.group] : 'Other'],
-      [SETTING, escapeText(definition?.name ?? `Setting ${code}`)],
+      [GROUP, DISPLAY_GROUP_LABELS[group]],
+      [SETTING, escapeText(name)],
       [VALUE, formatSettingCell(definition, value)],
       [SETTING_UNIT, formatSettingUnitCell(definition)],
       [MINIMUM, formatSettingCell(definition, min)],

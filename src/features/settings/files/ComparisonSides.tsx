@@ -1,4 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,27 +9,26 @@ import { Card } from '@/ui/Card';
 import { formatDate, formatTime } from '@/ui/formatTime';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { SPACING } from '@/ui/theme';
+import { SPACING, type ColorName } from '@/ui/theme';
 
 import type { LoadedSettingsFile } from './SettingsFileLoader';
 
 type Side = Pick<LoadedSettingsFile, 'name' | 'device' | 'readAt' | 'warnings'>;
 
-function SideLabels({ side: { name, device, readAt }, isOther }: { side: Side; isOther: boolean }): ReactElement {
-  const align = isOther ? 'right' : undefined;
-  const details = [
-    device.name,
-    device.serial && `Serial ${device.serial}`,
-    `${formatDate(readAt)}, ${formatTime(readAt)}`,
-  ];
+function SideRow({ side, icon, color }: { side: Side; icon: LucideIcon; color: ColorName }): ReactElement {
+  const { name, device, readAt } = side;
+  const details = [device.name, device.serial, `${formatDate(readAt)} ${formatTime(readAt)}`];
   return (
     <View accessible style={styles.side}>
-      <Text variant="bodyStrong" color={isOther ? 'accent' : 'text'} align={align}>
-        {name}
-      </Text>
-      <Text variant="caption" color="textSecondary" align={align}>
-        {details.filter(Boolean).join('\n')}
-      </Text>
+      <Icon icon={icon} color={color} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" color={color}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -36,10 +37,9 @@ function SideLabels({ side: { name, device, readAt }, isOther }: { side: Side; i
 export function ComparisonSides({ base, other }: { base: Side; other: Side }): ReactElement {
   return (
     <>
-      <Card style={styles.card}>
-        <SideLabels side={base} isOther={false} />
-        <Icon icon={ArrowRight} color="textSecondary" />
-        <SideLabels side={other} isOther />
+      <Card>
+        <SideRow side={base} icon={CircleDot} color="textSecondary" />
+        <SideRow side={other} icon={ArrowRight} color="accent" />
       </Card>
       {[base, other].map(
         ({ name, warnings }, index) =>
@@ -50,6 +50,6 @@ export function ComparisonSides({ base, other }: { base: Side; other: Side }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.sm },
-  side: { flex: 1, gap: 2 },
+  side: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labels: { flex: 1 },
 });

@@ -45,7 +45,7 @@ function DeviceComparison({ file, header }: { file: LoadedSettingsFile; header: 
         onPress={() => deviceSettings.setPendingValues(valuesToApply)}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        You review them before anything is written.
+        You review before writing.
       </Text>
     </>
   );
