@@ -74,6 +74,12 @@ export function formatUtcOffset(utcOffsetMin: number): string {
   return `UTC${utcOffsetMin < 0 ? '\u2212' : '+'}${padTwoDigits(Math.floor(minutes / 60))}:${padTwoDigits(minutes % 60)}`;
 }
 
+/** Returns "4 Jan 2027, 09:41:07 UTC+02:00", without the offset where it is unknown. */
+export function formatDateTimeWithOffset(timestamp: Timestamp): string {
+  const dateTime = formatDateTime(timestamp);
+  return timestamp.utcOffsetMin === null ? dateTime : `${dateTime} ${formatUtcOffset(timestamp.utcOffsetMin)}`;
+}
+
 /** Returns "Today", "Yesterday", "4 January", or "4 January 2026" for another year. */
 export function formatDayLabel(timestamp: Timestamp, nowMs: number): string {
   const now = createTimestamp(nowMs);

@@ -8,7 +8,7 @@ import { DEVICE_STATE_LABELS, INSTALLATION_STATE_LABELS, type StatusSnapshot } f
 import { TRIP_CAUSE_LABELS } from '@/domain/tripCause';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
-import { formatDateTime, formatDuration, formatUtcOffset } from '@/ui/formatTime';
+import { formatDateTimeWithOffset, formatDuration } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -27,10 +27,9 @@ function SavedStateCard({ status }: { status: StatusSnapshot }): ReactElement {
     alarms === null && 'Alarms not reported',
     alarms?.length === 0 && 'No alarms',
   ];
-  const zone = at.utcOffsetMin === null ? '' : ` ${formatUtcOffset(at.utcOffsetMin)}`;
   return (
     <Card>
-      <Text variant="caption" color="textSecondary">{`As saved on ${formatDateTime(at)}${zone}`}</Text>
+      <Text variant="caption" color="textSecondary">{`As saved on ${formatDateTimeWithOffset(at)}`}</Text>
       <View accessible style={styles.state}>
         <IconTile {...getStateAppearance(deviceState)} />
         <View style={styles.labels}>

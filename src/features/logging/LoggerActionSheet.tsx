@@ -114,7 +114,7 @@ export function LoggerActionSheet({
           title="This erases the previous recording"
           message={[
             storedCount !== null && `The device holds ${formatCount(storedCount, 'record')}.`,
-            isRecordingSaved ? 'You have saved them to a file.' : 'Download it first to keep it.',
+            isRecordingSaved ? 'You have saved it to a file.' : 'Download it first to keep it.',
           ]
             .filter(Boolean)
             .join(' ')}

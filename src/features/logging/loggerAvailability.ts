@@ -22,6 +22,6 @@ export function getLoggerDisabledReason(
     case 'start':
       if (loggingState !== 'idle')
         return loggingState === 'recording' ? 'Already recording' : 'The logging state is unknown';
-      return isDownloading ? 'Starting would erase the recording that is being downloaded' : getParameterProblem(state);
+      return isDownloading ? 'Wait for the download: a start would erase it' : getParameterProblem(state);
   }
 }

@@ -7,7 +7,7 @@ import { describeEvent } from '@/domain/logEventText';
 import { SAMPLE_CHANNELS, type SampleValues } from '@/domain/measurement';
 import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
 import { CardGroup } from '@/ui/Card';
-import { formatDateTime, formatUtcOffset } from '@/ui/formatTime';
+import { formatDateTimeWithOffset } from '@/ui/formatTime';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -63,12 +63,10 @@ interface EventSheetProps {
 }
 
 export function EventSheet({ event, deviceType, onOpenTrip, onClose }: EventSheetProps): ReactElement {
-  const { at } = event;
-  const zone = at.utcOffsetMin === null ? '' : ` ${formatUtcOffset(at.utcOffsetMin)}`;
   return (
     <Sheet
       title={describeEvent(event, deviceType)}
-      subtitle={`${formatDateTime(at)}${zone} · Event\u00A0${event.index}`}
+      subtitle={`${formatDateTimeWithOffset(event.at)} · Event\u00A0${event.index}`}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -10,7 +10,7 @@ import { DeviceScreen } from '../dashboard/DeviceScreen';
 import { useTransferStatus } from '../transfer/useTransfer';
 import { ClockBanner } from './ClockBanner';
 import { useEventLog } from './EventLogProvider';
-import type { LogFilter } from './logItems';
+import { hasIndexGap, type LogFilter } from './logItems';
 import { LogsFooter } from './LogsFooter';
 import { LogView } from './LogView';
 
@@ -27,6 +27,7 @@ export function LogsScreen(): ReactElement {
   const transferStatus = useTransferStatus(eventLog.transfer);
   const incompleteStatus = transferStatus === 'cancelled' || transferStatus === 'failed' ? 'partial' : 'loading';
   const [filter, setFilter] = useState<LogFilter>(null);
+  const hasGap = hasIndexGap(events);
 
   useFocusEffect(useCallback(() => eventLog.watch(), [eventLog]));
 
@@ -42,14 +43,20 @@ export function LogsScreen(): ReactElement {
         header={
           <>
             <ClockBanner />
-            {overwrittenCount > 0 && (
-              <Banner
-                tone="neutral"
-                title={`${formatCount(overwrittenCount, 'older event')} overwritten`}
-                message="The device keeps only its latest events."
-              />
+            {hasGap && (
+              <Banner title="Some events are missing" message="The device overwrote them between two reads." />
             )}
           </>
+        }
+        footer={
+          isComplete &&
+          overwrittenCount > 0 && (
+            <Banner
+              tone="neutral"
+              title={`${formatCount(overwrittenCount, 'event')} overwritten`}
+              message="The device keeps only its latest events."
+            />
+          )
         }
       />
     </DeviceScreen>

@@ -22,10 +22,10 @@ function HourHistogram({ countsByHour }: Pick<TripSummary, 'countsByHour'>): Rea
   const styles = useStyles();
   const maxCount = Math.max(...countsByHour);
   const peakHour = countsByHour.indexOf(maxCount);
-  const peakHours =
-    peakHour === countsByHour.lastIndexOf(maxCount)
-      ? `at ${formatHour(peakHour)}–${formatHour(peakHour + 1)}`
-      : 'in one hour';
+  const hasSinglePeak = peakHour === countsByHour.lastIndexOf(maxCount);
+  const peakText = hasSinglePeak
+    ? `Peak: ${formatNumber(maxCount)} at ${formatHour(peakHour)}–${formatHour(peakHour + 1)}`
+    : `Tallest bars: ${formatCount(maxCount, 'trip')}`;
   const description = countsByHour
     .flatMap((count, hour) => (count === 0 ? [] : `${formatCount(count, 'trip')} from ${formatHour(hour)}`))
     .join(', ');
@@ -35,7 +35,9 @@ function HourHistogram({ countsByHour }: Pick<TripSummary, 'countsByHour'>): Rea
         <Text variant="captionStrong" color="textSecondary">
           By hour of the day
         </Text>
-        <Text variant="caption" color="textSecondary">{`Peak: ${formatNumber(maxCount)} ${peakHours}`}</Text>
+        <Text variant="caption" color="textSecondary">
+          {peakText}
+        </Text>
       </View>
       <View style={styles.histogram}>
         {countsByHour.map((count, hour) => (

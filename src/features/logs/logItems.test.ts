@@ -1,4 +1,4 @@
-import { groupEventsByDay } from './logItems';
+import { groupEventsByDay, hasIndexGap } from './logItems';
 
 function createEvent(index, time) {
   return { index, at: { epochMs: Date.parse(time), utcOffsetMin: 120 } };
@@ -22,4 +22,12 @@ test('gives unique keys where a day recurs after a clock change', () => {
   ];
 
   expect(new Set(groupEventsByDay(events).map(({ key }) => key)).size).toBe(6);
+});
+
+test.each([
+  [[], false],
+  [[42, 41, 40], false],
+  [[42, 40], true],
+])('checks indexes %j for a gap: %s', (indexes, expected) => {
+  expect(hasIndexGap(indexes.map((index) => ({ index })))).toBe(expected);
 });

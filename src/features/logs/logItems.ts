@@ -25,6 +25,14 @@ export function filterEvents(events: LogEvent[], filter: LogFilter): LogEvent[] 
   return filter === null ? events : events.filter(({ kind }) => kind === filter);
 }
 
+/** Returns true when an index between the newest and the oldest of `events` is absent. */
+export function hasIndexGap(events: readonly LogEvent[]): boolean {
+  const newestEvent = events.at(0);
+  const oldestEvent = events.at(-1);
+  if (newestEvent === undefined || oldestEvent === undefined) return false;
+  return newestEvent.index - oldestEvent.index >= events.length;
+}
+
 /** Inserts a heading before each run of events of one day. A day recurs where the device's clock was set back. */
 export function groupEventsByDay(events: readonly LogEvent[]): LogItem[] {
   const dayNumbers = events.map(({ at }) => getDayNumber(at));
