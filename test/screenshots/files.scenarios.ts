@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { createPlaceholderPdf } from '../../dev/storage/placeholderPdf';
 import { openApp, pressButton, test } from '../browser/fixtures';
 import { GRAPH_CONTENT, LOG_CONTENT, SETTINGS_CONTENT } from '../helpers/fileContents';
-import { createGraphContent, createStatusContent, CRUSHER, serializeSamples } from '../helpers/fileSamples';
+import { createGraphContent, createStatusContent, CRUSHER } from '../helpers/fileSamples';
 import { createMotorRecording } from '../helpers/motorRecording';
 import { captureState } from './capture';
+import { importSamples } from './importSamples';
 
 const LONG_NAME = 'Borehole pump 3 after replacing the main contactor and fuses';
 
@@ -20,14 +21,6 @@ const RECENT_SAMPLES = {
   'Event log 10 Jan.csv': LOG_CONTENT,
   'Phase loss 10 Jan 02：14.csv': GRAPH_CONTENT,
 };
-
-async function importSamples(page: Page, samplesByFileName) {
-  const files = await serializeSamples(samplesByFileName);
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Import')]);
-  await chooser.setFiles(
-    files.map(({ fileName, bytes }) => ({ name: fileName, mimeType: 'text/csv', buffer: Buffer.from(bytes) })),
-  );
-}
 
 async function openFiles(page: Page, samplesByFileName) {
   await openApp(page);

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -27,6 +29,16 @@ export function SelectionActions({ files, actions }: SelectionActionsProps): Rea
         icon={Trash}
         variant="secondary"
         onPress={() => actions.confirmDelete(files)}
+      />
+      <Button
+        {...buttonProps}
+        label="Report"
+        accessibilityLabel="Service report"
+        icon={FileText}
+        variant="secondary"
+        onPress={() =>
+          router.navigate({ pathname: '/files/report', params: { ids: files.map(({ id }) => id).join(',') } })
+        }
       />
       <Button {...buttonProps} label="Share" icon={Share2} onPress={() => actions.shareFiles(files)} />
     </ButtonRow>

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactElement } from 'react';
 
 import { useSessionState } from '@/session/SessionContext';
-import { Button } from '@/ui/Button';
+import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
 import { DeviceScreen } from '../dashboard/DeviceScreen';
@@ -34,15 +36,26 @@ export function ReadingsScreen(): ReactElement {
         unmeasuredChannels={lastStatus ? getUnmeasuredChannels(lastStatus) : []}
         ratedCurrentA={ratedCurrentA}
       />
-      <Button
-        label="Save status"
-        icon={Save}
-        variant="secondary"
-        isLoading={isSaving}
-        isDisabled={status === null}
-        accessibilityHint={status === null ? STALE_REASON : undefined}
-        onPress={saveStatus}
-      />
+      <ButtonRow>
+        <Button
+          label="Save status"
+          icon={Save}
+          variant="secondary"
+          isLoading={isSaving}
+          isDisabled={status === null}
+          accessibilityHint={status === null ? STALE_REASON : undefined}
+          onPress={saveStatus}
+          style={BUTTON_ROW_ITEM}
+        />
+        <Button
+          label="Report"
+          accessibilityLabel="Service report"
+          icon={FileText}
+          variant="secondary"
+          onPress={() => router.navigate('/device/report')}
+          style={BUTTON_ROW_ITEM}
+        />
+      </ButtonRow>
       {status === null && (
         <Text variant="caption" color="textSecondary" align="center">
           {STALE_REASON}

@@ -31,7 +31,8 @@ interface TransferCardProps {
   title: string;
   /** The singular name of one record, such as "event" or "sample". */
   recordName: string;
-  onRetry: () => void;
+  /** Omit it where the caller offers the retry. */
+  onRetry?: () => void;
   /** Called after Cancel has cancelled the transfer. */
   onCancel?: () => void;
   /** Omits the card's frame, for a footer. */
@@ -51,7 +52,7 @@ export function TransferCard({
   const isPaused = !useSessionState(isActive);
 
   if (state.status === 'failed') {
-    const action = { label: 'Retry', onPress: onRetry };
+    const action = onRetry && { label: 'Retry', onPress: onRetry };
     return <Banner tone="danger" title="Download failed" message={describeDeviceError(state.error)} action={action} />;
   }
   if (state.status !== 'running') return null;

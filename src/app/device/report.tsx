@@ -1,0 +1,1 @@
+export { DeviceReportScreen as default } from '@/features/reports/DeviceReportScreen';

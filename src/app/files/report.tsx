@@ -1,0 +1,1 @@
+export { FilesReportScreen as default } from '@/features/reports/FilesReportScreen';
