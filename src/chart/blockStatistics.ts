@@ -11,7 +11,7 @@ export interface Statistics {
   isOverRange: boolean;
 }
 
-const BLOCK_SIZE = 64;
+const BLOCK_SIZE = 32;
 
 function scanValues(values: Float64Array, startIndex: number, endIndex: number): Statistics {
   let min = Infinity;

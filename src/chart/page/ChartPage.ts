@@ -1,5 +1,4 @@
 import { CustomChart } from 'echarts/charts';
-import { GridSimpleComponent } from 'echarts/components';
 import { init, use as registerModules, type ECharts } from 'echarts/core';
 import { CanvasRenderer } from 'echarts/renderers';
 
@@ -11,7 +10,7 @@ import { createOption } from './createOption';
 import type { GestureTarget } from './gestures';
 import { createScene, type PageData, type Scene } from './scene';
 
-registerModules([CustomChart, GridSimpleComponent, CanvasRenderer]);
+registerModules([CustomChart, CanvasRenderer]);
 
 const EXPORT_PIXEL_RATIO = 3;
 
@@ -24,7 +23,6 @@ export class ChartPage implements GestureTarget {
   private buffer = new SampleBuffer(0);
   /** Null from `clearSamples` until the last chunk. */
   private data: PageData | null = null;
-  private drawnPaneCount = 0;
   private isDrawScheduled = false;
   private isViewReportDue = false;
 
@@ -99,18 +97,21 @@ export class ChartPage implements GestureTarget {
   private draw(): void {
     const scene = this.getScene();
     if (!scene) return;
+    this.container.style.backgroundColor = scene.config.colors.background;
     const { clientWidth, clientHeight } = this.container;
     if (clientWidth !== this.chart.getWidth() || clientHeight !== this.chart.getHeight()) this.chart.resize();
-    // A merge reuses the graphic elements, but never removes a pane.
-    this.chart.setOption(createOption(scene, this.view), { notMerge: scene.panes.length !== this.drawnPaneCount });
-    this.drawnPaneCount = scene.panes.length;
+    this.chart.setOption(createOption(scene, this.view));
     this.sendMessage({ type: 'drawn', panes: scene.panes.map(({ frame }) => frame) });
   }
 
   private exportImage(): void {
     // The latest messages may still be waiting for their animation frame.
     this.draw();
-    const dataUrl = this.chart.getDataURL({ type: 'png', pixelRatio: EXPORT_PIXEL_RATIO });
+    const dataUrl = this.chart.getDataURL({
+      type: 'png',
+      pixelRatio: EXPORT_PIXEL_RATIO,
+      backgroundColor: this.config?.colors.background,
+    });
     this.sendMessage({
       type: 'image',
       image: { dataUrl, width: this.chart.getWidth(), height: this.chart.getHeight() },

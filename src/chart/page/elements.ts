@@ -5,7 +5,7 @@ import type { Point } from './zoom';
 /** One graphic element of an ECharts custom series. */
 export type ChartElement = Extract<NonNullable<CustomSeriesRenderItemReturn>, { type: 'group' }>['children'][number];
 
-export const FONT_FAMILY = 'Inter';
+const FONT_FAMILY = 'Inter';
 export const FONT_SIZE_PX = 12;
 
 interface TextOptions extends Point {

@@ -1,7 +1,7 @@
 import type { PaneFrame, Range } from '../messages';
 
-export function getSpan([min, max]: Range): number {
-  return max - min;
+export function getSpan(range: Range): number {
+  return range[1] - range[0];
 }
 
 export function clampToRange(value: number, [min, max]: Range): number {

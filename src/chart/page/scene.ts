@@ -30,6 +30,7 @@ export interface Size {
 }
 
 export const MARGIN_PX = 16;
+export const LABEL_GAP_PX = 8;
 
 // These three are multiplied by the font scale.
 const TITLE_HEIGHT_PX = 26;
@@ -78,14 +79,10 @@ function measurePane(pane: Pane, data: PageData): Omit<ScenePane, 'frame'> {
   return { pane, isOverRange, fullValueRange: [min - padding, max + topPadding] };
 }
 
-export function getMaxValueTickCount(heightPx: number, fontScale: number): number {
-  return clampToRange(heightPx / (28 * fontScale), [2, 6]);
-}
-
 /** Depends on the full ranges only, so that the plot area does not move under a gesture. */
 function computePlotLeft(fullValueRanges: readonly Range[], fontScale: number): number {
   const labelLengths = fullValueRanges.flatMap((range) => createValueTicks(range, 6).map(({ label }) => label.length));
-  return Math.round(MARGIN_PX + 8 + Math.max(3, ...labelLengths) * DIGIT_WIDTH_PX * fontScale);
+  return Math.round(MARGIN_PX + LABEL_GAP_PX + Math.max(3, ...labelLengths) * DIGIT_WIDTH_PX * fontScale);
 }
 
 export function createScene(config: ChartConfig, data: PageData, zoom: Zoom | null, size: Size): Scene {

@@ -13,12 +13,15 @@ const HALF_LINE_WIDTH_PX = 0.75;
  */
 function offsetEdge(points: readonly Point[], offset: number): number[][] {
   const vertices: number[][] = [];
+  const pixelRatio = window.devicePixelRatio;
   let incomingShift = -offset;
   points.forEach(({ x, y }, index) => {
     const movesOutward = ((points[index + 1]?.y ?? y) - y) * offset < 0;
     const outgoingShift = movesOutward ? -offset : offset;
-    vertices.push([x + incomingShift, y - offset]);
-    if (outgoingShift !== incomingShift) vertices.push([x + outgoingShift, y - offset]);
+    // Steep edges fill about twice as fast when their vertices lie on rows of device pixels.
+    const edgeY = Math.round((y - offset) * pixelRatio) / pixelRatio;
+    vertices.push([x + incomingShift, edgeY]);
+    if (outgoingShift !== incomingShift) vertices.push([x + outgoingShift, edgeY]);
     incomingShift = outgoingShift;
   });
   return vertices;
@@ -31,8 +34,9 @@ function createOutline(frame: PaneFrame, run: readonly EnvelopePoint[]): number[
   return [...offsetEdge(maxima, HALF_LINE_WIDTH_PX), ...offsetEdge(minima.reverse(), -HALF_LINE_WIDTH_PX)];
 }
 
-export function createTraces({ pane, frame }: ScenePane, data: PageData, buckets: readonly Bucket[]): ChartElement[] {
-  return pane.series.flatMap(({ channelIndex, color }) => {
+/** Returns the channels of a pane, clipped to its plot area. */
+export function createTraces({ pane, frame }: ScenePane, data: PageData, buckets: readonly Bucket[]): ChartElement {
+  const children = pane.series.flatMap(({ channelIndex, color }): ChartElement[] => {
     const channel = data.channels.get(channelIndex);
     if (!channel) return [];
     return reduceChannel(channel, buckets).map((run) => ({
@@ -41,4 +45,6 @@ export function createTraces({ pane, frame }: ScenePane, data: PageData, buckets
       style: { fill: color },
     }));
   });
+  const { left: x, top: y, width, height } = frame;
+  return { type: 'group', $mergeChildren: false, clipPath: { type: 'rect', shape: { x, y, width, height } }, children };
 }
