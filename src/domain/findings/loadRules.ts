@@ -25,6 +25,8 @@ const MAX_STARTING_CURRENT_PU = 8;
 /** Fractions of the starting current. A rise from below the first to below the second may only be the load coming on. */
 const UNLOADED_TO_START_RATIO = 1 / 12;
 const LOADED_TO_START_RATIO = 1 / 4;
+/** So may a rise by this ratio, such as that of an unloaded motor from star to delta. */
+const UNLOADED_RISE_RATIO = 2.4;
 
 // Fractions of the baseline. The first limit of each pair is a dry run, and the second may be one.
 const DRY_POWER_RATIO = 0.45;
@@ -60,10 +62,10 @@ function detectLoadRise(context: RuleContext): RuleResult {
   const { during } = finding.evidence;
   const startingA = Number.isFinite(start.peakCurrentA) ? start.peakCurrentA : NaN;
   if (during.meanCurrentA < startingA / MAX_STARTING_CURRENT_PU) return null;
-  if (
-    baseline.meanCurrentA < UNLOADED_TO_START_RATIO * startingA &&
-    during.meanCurrentA < LOADED_TO_START_RATIO * startingA
-  ) {
+  const wasUnloaded =
+    baseline.meanCurrentA < UNLOADED_TO_START_RATIO * startingA ||
+    during.meanCurrentA >= UNLOADED_RISE_RATIO * baseline.meanCurrentA;
+  if (wasUnloaded && during.meanCurrentA < LOADED_TO_START_RATIO * startingA) {
     return reportInconclusive('load_rise', context, episode);
   }
 

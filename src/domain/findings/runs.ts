@@ -11,6 +11,9 @@ const STOPPED_CURRENT_PU = 0.1;
 const STOPPED_TO_PEAK_RATIO = 0.025;
 /** Without a rated current: a lowest level below this fraction of the peak is the sensors' offset. */
 const MAX_OFFSET_TO_PEAK_RATIO = 0.03;
+/** Offsets differ between phases more than the currents of an unloaded motor do, which identifies a larger offset. */
+const MAX_UNEVEN_OFFSET_TO_PEAK_RATIO = 0.08;
+const UNEVEN_OFFSET_PCT = 13;
 const OFFSET_MARGIN_RATIO = 2.5;
 /** Without a rated current: a run that stays below this current is noise. */
 const MIN_RUN_PEAK_A = 0.2;
@@ -58,9 +61,12 @@ function getMaxCurrentA({ currentsA }: Segment): number {
   return Math.max(currentsA.A, currentsA.B, currentsA.C);
 }
 
-function computeStoppedLimitA(levelsA: readonly number[], peakA: number): number {
-  const lowestA = levelsA.reduce((lowest, level) => Math.min(lowest, level), Infinity);
-  const offsetA = lowestA < MAX_OFFSET_TO_PEAK_RATIO * peakA ? lowestA : 0;
+function computeStoppedLimitA(segments: readonly Segment[], peakA: number): number {
+  const lowestA = segments.reduce((lowest, segment) => Math.min(lowest, getMaxCurrentA(segment)), Infinity);
+  const lowest = segments.filter((segment) => getMaxCurrentA(segment) <= OFFSET_MARGIN_RATIO * lowestA);
+  const isUneven = computeMedian(lowest.map((segment) => segment.currentUnbalancePct)) > UNEVEN_OFFSET_PCT;
+  const offsetA =
+    lowestA < (isUneven ? MAX_UNEVEN_OFFSET_TO_PEAK_RATIO : MAX_OFFSET_TO_PEAK_RATIO) * peakA ? lowestA : 0;
   return Math.max(STOPPED_TO_PEAK_RATIO * peakA, OFFSET_MARGIN_RATIO * offsetA);
 }
 
@@ -153,9 +159,8 @@ function isStartResolved({ segments, stopBefore }: SegmentGroup): boolean {
 export function findRuns(segments: readonly Segment[], recording: Pick<Recording, 'ratedCurrentA' | 'trip'>): Run[] {
   const ratedCurrentA = recording.ratedCurrentA || NaN;
   const isRated = !Number.isNaN(ratedCurrentA);
-  const levelsA = segments.map(getMaxCurrentA);
-  const peakA = findFinitePeak(levelsA);
-  const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(levelsA, peakA);
+  const peakA = findFinitePeak(segments.map(getMaxCurrentA));
+  const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(segments, peakA);
   const minRunPeakA = isRated ? 0 : Math.max(MIN_RUN_PEAK_A, MIN_RUN_TO_PEAK_RATIO * peakA);
 
   const nearRangeA = Math.max(NEAR_RANGE_RATIO * peakA, ratedCurrentA || 0);

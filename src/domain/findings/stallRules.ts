@@ -1,3 +1,4 @@
+import { OVER_RANGE } from '../measurement';
 import { summarizePoints, type OperatingPoint } from './operatingPoint';
 import {
   findEpisode,
@@ -8,7 +9,8 @@ import {
   type RuleResult,
 } from './rule';
 import type { Run } from './runs';
-import { getSpanS } from './segments';
+import { getSpanS, sumDurationS } from './segments';
+import { findFinitePeak } from './statistics';
 import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
 
 /** Without a rated current, a stall is this multiple of the baseline current. */
@@ -34,6 +36,9 @@ const MAX_NORMAL_START_S = 3;
 /** It has failed after this long, unless its current is below `ACCELERATING_RATIO` of its earlier level. */
 const MIN_UNFINISHED_START_S = 4;
 const ACCELERATING_RATIO = 0.88;
+/** A stalled motor draws a continuous current; a recurring network fault spends part of its time far below its peak. */
+const DIP_TO_PEAK_RATIO = 0.15;
+const MAX_DIP_TIME_RATIO = 0.15;
 
 /** Returns true when `point` has the current of a locked rotor. */
 export function isStalled(
@@ -50,7 +55,7 @@ export function isStalled(
 
 function isShortCircuit({ run, baseline }: RuleContext, point: OperatingPoint): boolean {
   if (point.currentUnbalancePct > MAX_STALL_UNBALANCE_PCT) return true;
-  if (point.meanCurrentA === Infinity) return false;
+  if (point.meanCurrentA === OVER_RANGE) return false;
   return (
     point.meanCurrentA > SHORT_CIRCUIT_CURRENT_PU * run.ratedCurrentA ||
     point.meanCurrentA > SHORT_CIRCUIT_RISE_RATIO * baseline.meanCurrentA
@@ -66,12 +71,18 @@ export function isFailedStart({ segments, endsInStop, endsInTrip }: Run): boolea
   return durationS >= MIN_UNFINISHED_START_S && !isAccelerating;
 }
 
+function isIntermittent({ segments }: Run): boolean {
+  const dipLimitA = DIP_TO_PEAK_RATIO * findFinitePeak(segments.map((segment) => segment.meanCurrentA));
+  const dips = segments.filter((segment) => segment.meanCurrentA < dipLimitA);
+  return sumDurationS(dips) > MAX_DIP_TIME_RATIO * sumDurationS(segments);
+}
+
 /** The starting current never falls. */
 export function detectLongStart(context: RuleContext): RuleResult {
   const { run, start } = context;
   if (start.state === 'unclear') return reportInconclusive('incomplete_start', context, run.segments);
   if (start.state !== 'stalled') return null;
-  if (isShortCircuit(context, summarizePoints(run.segments))) {
+  if (isShortCircuit(context, summarizePoints(run.segments)) || isIntermittent(run)) {
     return reportInconclusive('brief_surge', context, run.segments);
   }
   if (isFailedStart(run) && !run.silentPhase) return reportFault('long_start', context, run.segments);

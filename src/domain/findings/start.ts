@@ -1,3 +1,4 @@
+import { OVER_RANGE } from '../measurement';
 import { summarizePoints } from './operatingPoint';
 import type { Run } from './runs';
 import { getInterval, sumDurationS, takeLeading, type Segment } from './segments';
@@ -43,6 +44,11 @@ export interface Start {
   peakCurrentA: number;
 }
 
+/** A current on one phase only, or one sample over range, is not a starting current. */
+function isSpike({ currentUnbalancePct, meanCurrentA, sampleCount }: Segment): boolean {
+  return currentUnbalancePct > MAX_STALL_UNBALANCE_PCT || (meanCurrentA === OVER_RANGE && sampleCount === 1);
+}
+
 function isSettled(segments: readonly Segment[], index: number): boolean {
   const segment = segments[index];
   if (!segment) return false;
@@ -60,10 +66,10 @@ function isSettled(segments: readonly Segment[], index: number): boolean {
 function findFallIndex({ segments, ratedCurrentA }: Run, fromIndex: number, runningLimitA: number): number {
   const deadlineS = getInterval(segments).startS + MAX_START_DURATION_S;
   let peakA = 0;
-  return segments.findIndex(({ meanCurrentA, currentUnbalancePct, startS }, index) => {
+  return segments.findIndex((segment, index) => {
+    const { meanCurrentA, startS } = segment;
     if (index < fromIndex || startS > deadlineS) return false;
-    // A spike on one phase is not the peak.
-    if (!(currentUnbalancePct > MAX_STALL_UNBALANCE_PCT) || index === fromIndex) peakA = Math.max(peakA, meanCurrentA);
+    if (index === fromIndex || !isSpike(segment)) peakA = Math.max(peakA, meanCurrentA);
     const currentPu = meanCurrentA / ratedCurrentA;
     const hasFallen = meanCurrentA < FALLEN_TO_PEAK_RATIO * peakA || meanCurrentA <= runningLimitA;
     return hasFallen && !(currentPu >= STALL_CURRENT_PU) && isSettled(segments, index);
@@ -76,12 +82,12 @@ function findStartEnd(run: Run): { endIndex: number; hasChangeover: boolean } {
   const fallen = run.segments[fallIndex];
   if (!fallen) return { endIndex: -1, hasChangeover: false };
   const changeoverIndex = run.segments.findIndex(
-    ({ startS, meanCurrentA, currentUnbalancePct }, index) =>
+    (segment, index) =>
       index > fallIndex &&
-      !(currentUnbalancePct > MAX_STALL_UNBALANCE_PCT) &&
-      startS <= fallen.startS + MAX_CHANGEOVER_DELAY_S &&
-      meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
-      !(meanCurrentA <= runningLimitA),
+      !isSpike(segment) &&
+      segment.startS <= fallen.startS + MAX_CHANGEOVER_DELAY_S &&
+      segment.meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
+      !(segment.meanCurrentA <= runningLimitA),
   );
 
   const returnLimitA = Math.max(runningLimitA || 0, CHANGEOVER_RETURN_RATIO * fallen.meanCurrentA);
@@ -108,7 +114,7 @@ function classifyConstantRun(run: Run, first: Segment): Start['state'] {
   const { meanCurrentA, meanVoltageV, powerFactor } = run.isStartResolved ? level : first;
   const currentPu = meanCurrentA / run.ratedCurrentA;
   if (powerFactor >= LOADED_POWER_FACTOR) return 'absent';
-  if (currentPu >= STALL_CURRENT_PU || meanCurrentA === Infinity) return 'stalled';
+  if (currentPu >= STALL_CURRENT_PU || meanCurrentA === OVER_RANGE) return 'stalled';
 
   const hasLowPowerFactor = powerFactor < LOW_POWER_FACTOR;
   if (!Number.isNaN(currentPu)) {

@@ -7,7 +7,7 @@ import { recordScenario } from './recordScenario';
 import { createScenario, FAULT_KINDS, HEALTHY_KINDS, type Scenario } from './scenario';
 import { createSignatureModel } from './signatureModel';
 
-export const MOTOR_MODELS = { signature: createSignatureModel, circuit: createCircuitModel };
+const MOTOR_MODELS = { signature: createSignatureModel, circuit: createCircuitModel };
 
 export type MotorModelName = keyof typeof MOTOR_MODELS;
 
