@@ -163,6 +163,15 @@ describe('live', () => {
     expect(screen.getByLabelText('IA —')).toBeVisible();
   });
 
+  test('offers Stop in full screen', async () => {
+    await renderLiveGraph();
+    await pressButton('Full screen');
+
+    await pressButton('Stop Well 3 pump');
+
+    expect(screen.getByRole('heading', { name: /^Stop .*Well 3 pump/ })).toBeOnTheScreen();
+  });
+
   test('saves a CSV and a PNG with the device, the time and the legend', async () => {
     const { fileStorage } = await renderLiveGraph();
     const hidden = { includeHiddenElements: true };

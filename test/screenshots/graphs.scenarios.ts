@@ -64,7 +64,7 @@ test('graphs: a download, and its failures', async ({ page }) => {
   await runOnSimulator(page, ({ device }) => device.refuseNextRequest('readRecords', 'not_in_this_state'));
   await openTab(page, 'Graphs');
   await page.getByText('The trips could not be read').waitFor();
-  await captureState(page, 'graphs-trip-list-failed');
+  await captureFrozenState(page, 'graphs-trip-list-failed');
   await pressButton(page, 'Retry');
 
   const tripRow = getButton(page, /^Phase loss, /).first();
@@ -107,7 +107,7 @@ test('graphs: live', async ({ page }) => {
   await runOnSimulator(page, ({ device }) => device.refuseNextRequest('setLive', 'unknown_command'));
   await openLiveGraph(page);
   await page.getByText('No live values').waitFor();
-  await captureState(page, 'graphs-live-failed');
+  await captureFrozenState(page, 'graphs-live-failed');
 
   await pressButton(page, 'Retry');
   await waitForChart(page);
@@ -131,7 +131,10 @@ test('graphs: live', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
 
   await runOnSimulator(page, ({ device }) => device.setInRange(false));
-  await page.getByText(/^Reconnecting/).waitFor();
+  await page
+    .getByRole('alert')
+    .getByText(/^Reconnecting/)
+    .waitFor();
   await captureState(page, 'graphs-live-link-lost');
 });
 

@@ -5,9 +5,9 @@ import type { Recording } from '@/domain/recording';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatCount } from '@/ui/formatNumber';
 
-import { AppHeader } from '../dashboard/AppHeader';
 import { ComtradeExportButton } from './ComtradeExportButton';
 import { FindingCard } from './finding/FindingCard';
+import { FullScreenHeader } from './FullScreenHeader';
 import { RecordingView } from './RecordingView';
 import { useAnalysis } from './useAnalysis';
 
@@ -40,7 +40,7 @@ export function AnalyzedRecordingView({ recording, name, below }: AnalyzedRecord
           {below}
         </>
       }
-      renderFullScreenHeader={(exitFullScreen) => <AppHeader title={name} onBack={exitFullScreen} />}
+      renderFullScreenHeader={(exitFullScreen) => <FullScreenHeader title={name} onBack={exitFullScreen} />}
     />
   );
 }

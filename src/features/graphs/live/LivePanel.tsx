@@ -12,9 +12,9 @@ import { Button } from '@/ui/Button';
 import { createStyles } from '@/ui/theme';
 import { useKeepAwakeWhile } from '@/ui/useKeepAwakeWhile';
 
-import { AppHeader } from '../../dashboard/AppHeader';
 import { describeDeviceError } from '../../dashboard/describeDeviceError';
 import { useRatedCurrentA } from '../../settings/SettingsProvider';
+import { FullScreenHeader } from '../FullScreenHeader';
 import { RecordingView, type RecordingViewHandle } from '../RecordingView';
 import type { LiveCollector, LiveState } from './liveCollector';
 import { useLiveCollector } from './LiveProvider';
@@ -84,7 +84,7 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
             />
           }
           renderFullScreenHeader={(exitFullScreen) => (
-            <AppHeader title={`Live: ${info.name}`} onBack={exitFullScreen} />
+            <FullScreenHeader title={`Live: ${info.name}`} onBack={exitFullScreen} />
           )}
         />
       </View>

@@ -22,6 +22,11 @@ import { loadTrip, type TripReference, type TripResult } from './loadTrip';
 import { useDeviceTrips } from './TripsProvider';
 import { formatTripTime, getCauseLabel } from './tripTexts';
 
+function DownloadNotice({ hasFailed }: { hasFailed: boolean }): ReactElement {
+  if (hasFailed) return <EmptyState icon={ChartLine} tone="neutral" title="No graph yet" />;
+  return <EmptyState icon={ChartLine} title="Getting the graph" message="Stay near the device." isBusy />;
+}
+
 function OverwrittenNotice(): ReactElement {
   return (
     <EmptyState
@@ -102,30 +107,25 @@ function TripView({ reference }: { reference: TripReference }): ReactElement {
           }
         />
       }
+      footer={
+        result === null && (
+          <TransferCard
+            transfer={transfer}
+            title="Downloading the trip"
+            recordName="sample"
+            isFrameless
+            onRetry={retryDownload}
+            onCancel={goBack}
+          />
+        )
+      }
     >
       {content && <AnalyzedRecordingView recording={content.recording} name={createDefaultName(content)} />}
       {result?.status === 'overwritten' && <OverwrittenNotice />}
       {result?.status === 'not_recorded' && (
         <NotRecordedNotice newestHeader={result.newestHeader} nowMs={nowMs} onRetry={retryDownload} />
       )}
-      {result === null && (
-        <>
-          <EmptyState
-            icon={ChartLine}
-            tone={hasFailed ? 'neutral' : 'accent'}
-            title={hasFailed ? 'The graph is still on the device' : 'Getting the graph'}
-            message="Stay near the device until the download ends."
-            isBusy={!hasFailed}
-          />
-          <TransferCard
-            transfer={transfer}
-            title="Downloading the trip"
-            recordName="sample"
-            onRetry={retryDownload}
-            onCancel={goBack}
-          />
-        </>
-      )}
+      {result === null && <DownloadNotice hasFailed={hasFailed} />}
     </DeviceScreen>
   );
 }

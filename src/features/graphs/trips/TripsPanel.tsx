@@ -14,6 +14,7 @@ import { Button } from '@/ui/Button';
 import { CardGroup } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatCount } from '@/ui/formatNumber';
+import { formatDayLabel, formatTimeWithSeconds } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { CONTENT_PADDING } from '@/ui/Screen';
@@ -42,10 +43,15 @@ function TripList({ headers }: { headers: readonly TripHeader[] }): ReactElement
           <ListRow
             key={header.id}
             title={getCauseLabel(header)}
-            subtitle={formatTripTime(header, nowMs)}
+            subtitle={formatDayLabel(header.at, nowMs)}
             accessibilityLabel={`${getCauseLabel(header)}, ${formatTripTime(header, nowMs)}`}
             accessibilityHint="Opens the trip graph"
             leading={<IconTile icon={ZapOff} tone="danger" />}
+            trailing={
+              <Text variant="caption" color="textSecondary" isTabular>
+                {formatTimeWithSeconds(header.at)}
+              </Text>
+            }
             hasChevron
             onPress={() => router.navigate(`/device/trips/${header.id}`)}
           />
