@@ -1,9 +1,16 @@
+import type { ControlCommand } from '@/domain/control';
 import type { StatusSnapshot } from '@/domain/status';
 
 import type { PendingStart } from './sessionState';
 
 /** The countdown has a resolution of 1 s, so estimates within this range describe the same start. */
 const SAME_START_TOLERANCE_MS = 2000;
+
+/** Returns the start that `command` schedules. Counting from `requestedAtMs` gives a time that is never too late. */
+export function predictPendingStart(command: ControlCommand, requestedAtMs: number): PendingStart | null {
+  if (command.action !== 'start_with_delay') return null;
+  return { kind: 'delayed_start', expectedAtMs: requestedAtMs + command.delayS * 1000, durationS: command.delayS };
+}
 
 /** Returns the start that `status` announces. Returns `previous` for the same start, so that its time stays steady. */
 export function derivePendingStart(status: StatusSnapshot, previous: PendingStart | null): PendingStart | null {

@@ -12,9 +12,9 @@ import { getControlDisabledReason } from './controlAvailability';
 import { monitorLink } from './linkMonitor';
 import { openConnection } from './openConnection';
 import type { PasswordLock } from './passwordLock';
-import { derivePendingStart } from './pendingStart';
+import { derivePendingStart, predictPendingStart } from './pendingStart';
 import { connectWithRetries } from './reconnect';
-import { createInitialState, isActive, type SessionState } from './sessionState';
+import { createInitialState, isActive, type PendingStart, type SessionState } from './sessionState';
 import { StatusPoller } from './statusPoller';
 
 interface SessionOptions {
@@ -41,6 +41,8 @@ export class Session {
   private reconnection: AbortController | undefined;
   /** Increases with each event that discards unsent commands. */
   private discardCount = 0;
+  /** The start that the latest delayed-start command schedules. An accepted Stop or Block clears it. */
+  private requestedStart: PendingStart | null = null;
 
   constructor({ link, client, deviceId, infoResponse, passwordLock, isForeground }: SessionOptions) {
     this.link = link;
@@ -110,6 +112,7 @@ export class Session {
     if (disabledReason !== null) throw new DeviceError('not_sent', `${action} is disabled: ${disabledReason}`);
 
     if (isStopAction(action)) this.discardCount++;
+    else this.requestedStart = predictPendingStart(command, Date.now());
     this.store.setState({
       inFlightActions: [...state.inFlightActions, action],
       isStartUnconfirmed: state.isStartUnconfirmed || !isStopAction(action),
@@ -117,7 +120,7 @@ export class Session {
     });
     try {
       await this.client.sendControlCommand(command);
-      if (isStopAction(action)) this.store.setState({ pendingStart: null });
+      if (isStopAction(action)) this.clearPendingStart();
       this.expectDelayedStart(command);
     } catch (error) {
       if (isDeviceError(error, 'no_response')) {
@@ -146,10 +149,13 @@ export class Session {
   }
 
   /** Records a delayed start before any status shows it, because the link can drop first. */
-  private expectDelayedStart(command: ControlCommand): void {
-    if (command.action !== 'start_with_delay') return;
-    const expectedAtMs = Date.now() + command.delayS * 1000;
-    this.store.setState({ pendingStart: { kind: 'delayed_start', expectedAtMs, durationS: command.delayS } });
+  private expectDelayedStart({ action }: ControlCommand): void {
+    if (action === 'start_with_delay') this.store.setState({ pendingStart: this.requestedStart });
+  }
+
+  private clearPendingStart(): void {
+    this.requestedStart = null;
+    this.store.setState({ pendingStart: null });
   }
 
   private handleStatus(status: StatusSnapshot): void {

@@ -131,13 +131,39 @@ describe('a command with no response', () => {
 
   test('keeps a delayed start pending when the link drops first', async () => {
     const { session, link, getState } = await connectSession(STOPPED_DEVICE);
+    const expectedAtMs = Date.now() + 60_000;
     sendCommand(session, 'start_with_delay', 60);
     await advanceTime(50);
 
     link.dropConnection();
     await advanceTime(0);
 
-    expect(getState().pendingStart).toMatchObject({ kind: 'delayed_start', expectedAtMs: Date.now() + 60_000 });
+    expect(getState().pendingStart).toMatchObject({ kind: 'delayed_start', expectedAtMs });
+  });
+
+  test('counts the delay from the request, not from the response timeout', async () => {
+    const { session, device, faults, getState } = await connectSession(STOPPED_DEVICE);
+    faults.loseNextResponse('control');
+    const expectedAtMs = Date.now() + 10_000;
+    sendCommand(session, 'start_with_delay', 10);
+    await advanceTime(200);
+
+    device.setInRange(false);
+    await advanceTime(3000);
+
+    expect(getState().pendingStart).toMatchObject({ expectedAtMs });
+  });
+
+  test('records no pending start after the device has accepted a later Stop', async () => {
+    const { session, link, faults, getState } = await connectSession(STOPPED_DEVICE);
+    faults.loseNextResponse('control');
+    sendCommand(session, 'start_with_delay', 60);
+    await advanceUntilSettled(sendCommand(session, 'stop'));
+
+    link.dropConnection();
+    await advanceTime(0);
+
+    expect(getState().pendingStart).toBeNull();
   });
 });
 
