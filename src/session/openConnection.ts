@@ -34,6 +34,9 @@ export async function openConnection(
   { link, client, deviceId, expectedSerial }: ConnectionTarget,
   signal: AbortSignal,
 ): Promise<InfoResponse> {
+  // No teardown here: the link can already belong to a later attempt.
+  if (signal.aborted) throw new LinkError('cancelled', `the connection to ${deviceId} was cancelled before it began`);
+
   const attempt = new AbortController();
   let isLinkUp = false;
   let failure: LinkError | undefined;
@@ -49,7 +52,6 @@ export async function openConnection(
     return failure;
   };
   const cancel = (): LinkError => fail(new LinkError('cancelled', `the connection to ${deviceId} was cancelled`));
-  if (signal.aborted) throw cancel();
 
   const timer = setTimeout(() => {
     fail(

@@ -1,6 +1,7 @@
 import { createSimulator } from '../../dev/simulator/simulator';
 import { advanceUntilSettled, connectSession } from '../../test/helpers/connectSession';
 import { captureOutcome } from '../../test/helpers/scriptedLink';
+import { Session } from './session';
 import { SessionManager } from './sessionManager';
 
 beforeEach(() => jest.useFakeTimers());
@@ -30,6 +31,42 @@ describe('connecting', () => {
 
     expect(await advanceUntilSettled(startConnecting(simulator))).toMatchObject({ code: 'timeout' });
     expect(Date.now() - startMs).toBe(10_000);
+  });
+
+  test('excludes the time under the permission prompt from the 10 s', async () => {
+    const simulator = createSimulator();
+    const { link } = simulator;
+    const promptAnswer = new Promise((resolve) => setTimeout(() => resolve(true), 15_000));
+    const connect = link.connect.bind(link);
+    link.requestPermission = () => promptAnswer;
+    link.connect = (...parameters) => promptAnswer.then(() => connect(...parameters));
+
+    const outcome = await advanceUntilSettled(startConnecting(simulator));
+
+    expect(outcome).toBeInstanceOf(Session);
+  });
+
+  test('does not prompt again after the user denies the permission', async () => {
+    const simulator = createSimulator();
+    simulator.adapter.grantsPermission = false;
+    const connect = jest.spyOn(simulator.link, 'connect');
+
+    expect(await advanceUntilSettled(startConnecting(simulator))).toMatchObject({ code: 'permission_denied' });
+    expect(connect).not.toHaveBeenCalled();
+  });
+
+  test('leaves a later connection open when a cancelled attempt gets its permission', async () => {
+    const simulator = createSimulator();
+    const controller = new AbortController();
+    const promptAnswer = new Promise((resolve) => setTimeout(() => resolve(true), 2000));
+    jest.spyOn(simulator.link, 'requestPermission').mockReturnValueOnce(promptAnswer);
+    startConnecting(simulator, controller.signal);
+    controller.abort();
+    await advanceUntilSettled(startConnecting(simulator));
+
+    await advanceTime(2000);
+
+    expect(simulator.link.connectedDevice).toBe(simulator.device);
   });
 
   test('disconnects from a device that never responds', async () => {

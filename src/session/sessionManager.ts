@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { LinkError } from '@/domain/linkError';
 import { DeviceClient } from '@/protocol/deviceClient';
 import type { DeviceLink } from '@/services/deviceLink';
 
@@ -16,10 +17,13 @@ export class SessionManager {
 
   constructor(private readonly link: DeviceLink) {}
 
-  /** Replaces the active session. Rejects with a `LinkError` within 10 s. */
+  /** Replaces the active session. Rejects with a `LinkError` within 10 s of the answer to any permission prompt. */
   async connect(deviceId: string, signal: AbortSignal): Promise<Session> {
     this.closeSession();
     const { link } = this;
+    const isPermitted = await link.requestPermission();
+    if (!isPermitted) throw new LinkError('permission_denied', `connecting to ${deviceId} requires the permission`);
+
     const client = new DeviceClient(link);
     try {
       const infoResponse = await openConnection({ link, client, deviceId, expectedSerial: null }, signal);
