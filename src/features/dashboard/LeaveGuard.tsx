@@ -11,6 +11,7 @@ import {
   type SetStateAction,
 } from 'react';
 
+import { CONTROL_ACTION_LABELS, isStopAction } from '@/domain/control';
 import { useSessionState } from '@/session/SessionContext';
 import type { SessionState } from '@/session/sessionState';
 import { Banner } from '@/ui/Banner';
@@ -25,14 +26,26 @@ function getStartWarning({ pendingStart, isStartUnconfirmed }: SessionState): st
   return isStartUnconfirmed ? 'The last command is unconfirmed. The motor may start after you leave.' : null;
 }
 
-/** Asks before the user leaves the device, by any route, while a start is pending or a feature has a warning. */
+/** Leaving disconnects, which discards a Stop or a Block that is still being written. */
+function getStopWarning({ inFlightActions, unknownOutcome }: SessionState): string | null {
+  const unansweredActions = unknownOutcome?.nextStatus === null ? [unknownOutcome.action] : [];
+  const action = [...inFlightActions, ...unansweredActions].find(isStopAction);
+  if (action === undefined) return null;
+  return `${CONTROL_ACTION_LABELS[action]} is unconfirmed. The motor may keep running after you leave.`;
+}
+
+/**
+ * Asks before the user leaves the device, by any route, while a start is pending, a control command is unconfirmed or
+ * a feature has a warning.
+ */
 export function LeaveGuard({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const deviceName = useSessionState((state) => state.info.name);
   const startWarning = useSessionState(getStartWarning);
+  const stopWarning = useSessionState(getStopWarning);
   const [featureWarnings, setFeatureWarnings] = useState<string[]>([]);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  const warnings = startWarning === null ? featureWarnings : [startWarning, ...featureWarnings];
+  const warnings = [startWarning, stopWarning, ...featureWarnings].filter((warning) => warning !== null);
 
   usePreventRemove(warnings.length > 0, ({ data }) => setLeaveAction(data.action));
 
