@@ -49,3 +49,9 @@ test('refuses a thirteenth channel', () => {
 
   expect(canAddChannel(channels.slice(0, 12), channels[12])).toBe(false);
 });
+
+test('shows three currents by default when only one label names its phase', () => {
+  const channels = ['IA', 'I\uFFFD', 'I\uFFFD'].map((name) => ({ name, unit: 'A', values: Float64Array.of(1) }));
+
+  expect(selectDefaultChannels(classifyChannels(channels))).toEqual([0, 1, 2]);
+});

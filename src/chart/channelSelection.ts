@@ -63,7 +63,8 @@ function findMainChannels(channels: readonly ChartChannel[], group: ChannelGroup
     const candidates = members.filter(({ role }) => role.phase === phase);
     return candidates.length > 1 ? (candidates.find(hasSignal) ?? candidates.slice(0, 1)) : candidates;
   });
-  return phaseChannels.length > 0 ? phaseChannels : members.slice(0, DEFAULT_CHANNELS_PER_GROUP);
+  // A single phase can be the only readable label of a three-phase set.
+  return phaseChannels.length > 1 ? phaseChannels : members.slice(0, DEFAULT_CHANNELS_PER_GROUP);
 }
 
 /** Returns `indexes` plus those of the main channels of `group` that fit within the limits. */

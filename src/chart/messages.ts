@@ -38,7 +38,7 @@ export type TimeAxis =
   /** `origin` is the time at which the recording's time is 0. */
   | { kind: 'wallClock'; origin: Timestamp };
 
-export interface ChartColors {
+interface ChartColors {
   background: string;
   gridLine: string;
   label: string;

@@ -6,7 +6,7 @@ import type { Range, TimeAxis } from '../messages';
 import { formatClockTime, getTimestampAt } from '../timeAxis';
 import { getSpan } from './scale';
 
-export interface Tick {
+interface Tick {
   value: number;
   label: string;
 }
