@@ -146,6 +146,21 @@ describe('editing', () => {
     expect(screen.getByText('No changes')).toBeOnTheScreen();
   });
 
+  test.each([
+    [
+      'a code outside the catalogue',
+      { extraSettings: [{ code: 9000, value: 3, min: 0, max: 9 }] },
+      'Other',
+      'Setting 9000',
+    ],
+    ['a setting of an unknown protocol version', { protocolVersion: 2 }, 'Current', 'Rated current'],
+  ])('shows %s read-only', async (_title, device, group, name) => {
+    await renderGroup(group, { device });
+
+    expect(screen.getByText(name)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: new RegExp(`^${name},`) })).toBeNull();
+  });
+
   test('re-renders nothing on a status update', async () => {
     await renderGroup('Current');
     await advanceTime(READ_TIME_MS);

@@ -61,7 +61,7 @@ test('settings: groups, search and editors', async ({ page }) => {
   await captureState(page, 'settings-editor-options');
 });
 
-test('settings: conflict, review and result', async ({ page }) => {
+test('settings: conflict and discard', async ({ page }) => {
   await openSettings(page);
   await pressButton(page, 'Current');
   await editNumber(page, 'Jam current', '7');
@@ -69,8 +69,20 @@ test('settings: conflict, review and result', async ({ page }) => {
   await captureState(page, 'settings-conflict');
   await pressButton(page, 'Read from device');
   await captureState(page, 'settings-discard');
-  await pressButton(page, 'Discard and read');
+});
 
+test('settings: read-only firmware', async ({ page }) => {
+  await openApp(page);
+  await runOnSimulator(page, ({ device }) => void Object.assign(device.config, { protocolVersion: 2 }));
+  await connectToDevice(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Protection');
+  await captureState(page, 'settings-read-only');
+});
+
+test('settings: review and result', async ({ page }) => {
+  await openSettings(page);
+  await pressButton(page, 'Current');
   await editNumber(page, 'Rated current', '14,5');
   await editNumber(page, 'Current unbalance limit', '25');
   await pressButton(page, 'Write to device');
