@@ -43,15 +43,10 @@ function TripList({ headers }: { headers: readonly TripHeader[] }): ReactElement
           <ListRow
             key={header.id}
             title={getCauseLabel(header)}
-            subtitle={formatDayLabel(header.at, nowMs)}
+            subtitle={`${formatDayLabel(header.at, nowMs)} · ${formatTimeWithSeconds(header.at)}`}
             accessibilityLabel={`${getCauseLabel(header)}, ${formatTripTime(header, nowMs)}`}
             accessibilityHint="Opens the trip graph"
             leading={<IconTile icon={ZapOff} tone="danger" />}
-            trailing={
-              <Text variant="caption" color="textSecondary" isTabular>
-                {formatTimeWithSeconds(header.at)}
-              </Text>
-            }
             hasChevron
             onPress={() => router.navigate(`/device/trips/${header.id}`)}
           />
