@@ -178,6 +178,12 @@ test('writes a negative number as a number', async () => {
   expect(row['Q (kvar)']).toBe('-4.47');
 });
 
+test('writes three decimals as four, which a spreadsheet cannot take for thousands', async () => {
+  const [row] = await serializeRows(STATUS_CONTENT);
+
+  expect(row['P (kW)']).toBe('7.2150');
+});
+
 test('writes a time with its UTC offset', async () => {
   const [row] = await serializeRows(STATUS_CONTENT);
 

@@ -2,7 +2,6 @@ import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { strFromU8, strToU8 } from 'fflate';
 
 import type { DeviceIdentity } from '@/domain/device';
-import { concatArrays } from '@/formats/concatArrays';
 
 export type ReportDevice = Pick<DeviceIdentity, 'name' | 'serial'>;
 
@@ -25,7 +24,11 @@ export function addReportDevice(pdf: Uint8Array, { name, serial }: ReportDevice)
   if (tailIndex === -1) return pdf;
   const offset = pdf.length - tail.length + tailIndex;
   const comment = strToU8(`\n%Device name=${toHex(strToU8(name))} serial=${toHex(strToU8(serial))}\n`);
-  return concatArrays<Uint8Array>(Uint8Array, [pdf.subarray(0, offset), comment, pdf.subarray(offset)]);
+  const bytes = new Uint8Array(pdf.length + comment.length);
+  bytes.set(pdf.subarray(0, offset));
+  bytes.set(comment, offset);
+  bytes.set(pdf.subarray(offset), offset + comment.length);
+  return bytes;
 }
 
 /** Returns the device that `addReportDevice` recorded, or null. */

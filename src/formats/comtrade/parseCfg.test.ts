@@ -6,6 +6,7 @@ describe('channels', () => {
   test.each([
     ['applies the multiplier and the offset', '1,IA,,,A,0.5,3,0,-9,9,1,1,P', [8, 13]],
     ['converts secondary values to primary', '1,IA,,,A,1,1,0,-9,9,400,5,s', [880, 1680]],
+    ['converts secondary values whose mark is quoted', '1,IA,,,A,1,0,0,-9,9,400,5,"S"', [800, 1600]],
     ['leaves the ratio of a primary channel unapplied', '1,IA,,,A,1,0,0,-9,9,400,5,P', [10, 20]],
     ['reads blank optional fields', '1,IA,,,A,2,,,,,,,', [20, 40]],
     ['reads a line without its optional fields', '1,IA,,,A,2', [20, 40]],
@@ -146,6 +147,8 @@ test.each([
   ['a multiplier that is not a number', { analog: ['1,IA,,,A,x,0'] }, 'Line 3 '],
   ['a decimal comma', { analog: ['1,IA,,,A,0,5,0,0,-9,9,1,1,P'] }, 'Line 3 '],
   ['a decimal comma in revision 1991', { station: 'S,R', analog: ['1,IA,,,A,0,5,0,0,-9,9'] }, 'Line 3 '],
+  ['a decimal comma in a line with no ratio', { analog: ['1,IA,,,A,0,5,0,0,-9,9'] }, 'Line 3 '],
+  ['a channel line that lacks a field', { analog: ['1,IA,A,A,0.5,0,0,-9,9,1,1,P'] }, 'Line 3 '],
   ['a missing channel line', { counts: '2,2A,0D' }, 'declares 2 channels'],
   ['a missing rate line', { rateCount: 2 }, 'number of sample rates'],
   ['a negative rate', { rates: ['-1,2'] }, 'Line 6 '],

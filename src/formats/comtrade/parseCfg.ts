@@ -29,27 +29,33 @@ function parseRevision(stationFields: readonly string[]): Revision {
 }
 
 function getPrimaryRatio(primary: number, secondary: number, side: string): number | null {
-  if (!/^s/i.test(side)) return 1;
+  if (!/^"?s/i.test(side)) return 1;
   return primary > 0 && secondary > 0 ? primary / secondary : null;
+}
+
+function endsWithSide(fields: readonly string[]): boolean {
+  return /^[ps]$/i.test(fields[fields.length - 1] ?? '');
 }
 
 /** Joins the surplus fields of a line that ends with its P or S field: they come from commas in the channel name. */
 function joinNameFields(fields: readonly string[]): readonly string[] {
   const surplusCount = fields.length - ANALOG_FIELD_COUNT;
-  if (surplusCount <= 0 || !/^[ps]$/i.test(fields[fields.length - 1] ?? '')) return fields;
+  if (surplusCount <= 0 || !endsWithSide(fields)) return fields;
   return [...fields.slice(0, 1), fields.slice(1, 2 + surplusCount).join(', '), ...fields.slice(2 + surplusCount)];
 }
 
 function parseAnalogChannel(line: CfgLine, revision: Revision): AnalogChannelConfig {
   const fields = joinNameFields(line.fields);
-  const [, name = '', phaseId = '', component = '', unit = '', multiplier, offset, , , max, primary, secondary] =
+  const [, name = '', phaseId = '', component = '', unit = '', multiplier, offset, , min, max, primary, secondary] =
     fields;
   const side = fields[ANALOG_FIELD_COUNT - 1] ?? '';
-  // Decimal commas shift the fields, which would otherwise be read as a different scale.
+  // Decimal commas or a missing field shift the fields, which would otherwise be read as a different scale.
   const isShifted =
-    (fields !== line.fields && isNumber(unit)) ||
+    (line.fields.length !== ANALOG_FIELD_COUNT && endsWithSide(fields) && isNumber(unit)) ||
     isNumber(side) ||
-    (revision === 1991 && fields.length > ANALOG_FIELD_COUNT_1991 && side === '');
+    (fields.length > ANALOG_FIELD_COUNT_1991 &&
+      side === '' &&
+      (revision === 1991 || parseNumber(min) > parseNumber(max)));
   if (isShifted || !isNumber(multiplier) || (offset && !isNumber(offset))) {
     throw createLineError(line, 'an analog channel with its multiplier and offset');
   }

@@ -1,12 +1,10 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-
+import { decodeTextChunks } from '../decodeText';
 import { FormatError } from '../formatError';
 import type { Checkpoint } from '../parseProgress';
 import { PADDING_CHARACTERS, quoteText } from './cfgFields';
 import { allocateRawData, type ComtradeConfig, type RawData } from './config';
 import { getFieldCount, getNominalRowSizeBytes, LEADING_FIELD_COUNT } from './datLayout';
 
-const CHUNK_SIZE_BYTES = 32 * 1024;
 const MAX_LINE_LENGTH = 1024 * 1024;
 const MISSING_VALUE = 99999;
 const MISSING_VALUE_1991 = 999999;
@@ -18,12 +16,9 @@ async function forEachLine(
   checkpoint: Checkpoint,
   processLine: (line: string, lineNumber: number, isTerminated: boolean) => void,
 ): Promise<void> {
-  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
   let pendingText = '';
   let lineNumber = 1;
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    await checkpoint(offset / bytes.length);
-    const chunk = decoder.decode(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES), { stream: true });
+  await decodeTextChunks(bytes, checkpoint, (chunk) => {
     // A CR at the end stays pending, because the next chunk can start with its LF.
     const lines = (pendingText + chunk.replace(PADDING_CHARACTERS, '')).split(/\r\n|\r(?!$)|\n/);
     pendingText = lines.pop() ?? '';
@@ -31,7 +26,7 @@ async function forEachLine(
     if (pendingText.length > MAX_LINE_LENGTH) {
       throw new FormatError(`Line ${lineNumber} of the COMTRADE data is too long to be a row of ASCII values.`);
     }
-  }
+  });
   processLine(pendingText, lineNumber, pendingText.endsWith('\r'));
 }
 

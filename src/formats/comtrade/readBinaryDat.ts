@@ -21,6 +21,11 @@ function hasAlignedRows(view: DataView, rowSizeBytes: number): boolean {
   return readSampleNumber(2) - readSampleNumber(1) === readSampleNumber(1) - readSampleNumber(0);
 }
 
+/** Returns true when the second sample number is the first plus 1 in big-endian order, which the standard forbids. */
+function isBigEndian(view: DataView, rowSizeBytes: number): boolean {
+  return view.byteLength >= 2 * rowSizeBytes && view.getUint32(rowSizeBytes, false) - view.getUint32(0, false) === 1;
+}
+
 /** Reads at most `config.sampleCount` rows of a DAT file in `format`. */
 export async function readBinaryDat(
   bytes: Uint8Array,
@@ -36,6 +41,9 @@ export async function readBinaryDat(
     throw new FormatError(
       `The COMTRADE data does not match its configuration, which describes ${dataFormat} rows of ${rowSizeBytes} bytes. Check that the .cfg and the .dat belong to the same record.`,
     );
+  }
+  if (isBigEndian(view, rowSizeBytes)) {
+    throw new FormatError('The COMTRADE data has a byte order that the standard does not allow. Export it as ASCII.');
   }
 
   const wholeRowCount = Math.floor(bytes.length / rowSizeBytes);

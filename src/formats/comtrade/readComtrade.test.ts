@@ -47,6 +47,12 @@ describe('binary data', () => {
     expect((await readRecord({ format: 'BINARY', rates: ['1000,3'] }, dat)).warnings).toEqual([]);
   });
 
+  test('refuses big-endian rows', async () => {
+    const dat = Uint8Array.of(0, 0, 0, 1, 0, 0, 0, 0, 0, 5, 0, 0, 0, 2, 0, 0, 3, 232, 0, 6);
+
+    await expect(readRecord({ format: 'BINARY' }, dat)).rejects.toThrow('byte order');
+  });
+
   test('refuses rows of another size', async () => {
     const dat = createBinaryDat(createValueRows([5, 6, 7]), Int32Array);
 

@@ -58,11 +58,10 @@ export async function writeComtradeZip(
   const dat = await encodeDat(recording.timesS, layout, scaleCheckpoint(checkpoint, 0.2, 0.5));
   const entries = [
     { fileName: `${baseName}.cfg`, bytes: strToU8(formatCfg(recording, layout)) },
-    { fileName: `${baseName}.dat`, bytes: dat },
+    { fileName: `${baseName}.dat`, bytes: dat, shouldCompress: false },
   ];
   return writeZip(entries, {
     signal: options.signal,
     onProgress: (fraction) => options.onProgress?.(0.5 + fraction / 2),
-    isCompressed: false,
   });
 }

@@ -1,4 +1,4 @@
-import { createGraphText, parseContent, parseCsv } from '../../../test/helpers/csvFiles';
+import { createGraphText, encodeText, parseContent, parseCsv } from '../../../test/helpers/csvFiles';
 
 async function readChannels(text: string) {
   const { recording } = await parseContent(text);
@@ -71,6 +71,31 @@ describe('units', () => {
     expect(await readChannels('Time (s),IA (KA),P (w)\n0,1.2,5000\n')).toEqual({ 'IA (kA)': [1.2], 'P (W)': [5000] });
   });
 
+  test.each([
+    'time_ms;ia_ka;p_w',
+    'Time ms;IA kA;P W',
+    'Time/ms;IA/kA;P/W',
+    'Time, ms;IA, kA;P, W',
+    '# Time (ms);IA (kA);P (W)',
+    'Time;IA;P\nms;kA;W',
+    'Time (ms);IA;P\n;[kA];[W]',
+  ])('reads the units of the header %j', async (header) => {
+    const { recording } = await parseContent(`${header}\n500;1,5;5000\n`);
+
+    expect(recording).toEqual((await parseContent('Time (s),IA (kA),P (W)\n0.5,1.5,5000\n')).recording);
+  });
+
+  test('rejects a row of units that contradicts the header', async () => {
+    await expect(parseCsv('Time (s),IA\nms,kA\n0,1\n')).rejects.toThrow('"ms" is not a number');
+  });
+
+  test.each([
+    ['a unit', 'Time (µs);IA (A)\n0;1\n'],
+    ['a thousands space', 'Time (s);P (W)\n0;1\u00A0234,5\n'],
+  ])('suggests UTF-8 for %s in a legacy code page', async (_text, text) => {
+    await expect(parseCsv(encodeText(text, 'latin1'))).rejects.toThrow('Save the file as CSV UTF-8.');
+  });
+
   test('converts the rated current to amperes', async () => {
     const { recording } = await parseContent('Time (s),IA (A),Rated current (kA)\n0,1,0.5\n');
 
@@ -129,7 +154,7 @@ describe('numbers', () => {
     await expect(parseCsv(text)).rejects.toThrow(/^Row 3, column "P \(kW\)": .* a decimal or a thousands separator/);
   });
 
-  test.each(['#DIV/0!', '12 A', '1.2.3', '(5)'])('rejects %j in a known channel', async (cell) => {
+  test.each(['#DIV/0!', '12 A', '1.2.3', '(5)', '-Infinity'])('rejects %j in a known channel', async (cell) => {
     await expect(parseCsv(`Time (s),IA (A)\n0,${cell}\n`)).rejects.toThrow(
       `Row 2, column "IA (A)": "${cell}" is not a number.`,
     );
@@ -139,11 +164,12 @@ describe('numbers', () => {
 describe('rows', () => {
   test.each([
     ['an empty file', ' \n\n', 'The file is empty.'],
+    ['binary data with a cell that names a channel', 'P,\0\0\n\0', 'not a CSV, COMTRADE, PDF or zip file'],
     ['a header alone', 'Time (s),IA (A)\n', 'The file has a header but no rows.'],
     ['a short row', 'Time (s),IA (A),IB (A)\n0,1,2\n1,1\n', "Row 3 has 2 of the header's 3 columns."],
     ['unquoted decimal commas', 'Time (s),IA (A)\n0,1,12,5\n', 'Row 2 has 4 cells, but the header has 2 columns.'],
     ['an open quote', 'Time (s),IA (A)\n0,1\n1,"2\n2,3\n', 'Row 3 has a quote that is not closed.'],
-    ['a row of units', 'Time (s),IA (A)\nms,kA\n0,1\n', 'Row 2, column "Time (s)": "ms" is not a number.'],
+    ['a row of units under units', 'Time (s),IA (A)\nms,kA\n0,1\n', 'Row 2, column "Time (s)": "ms" is not a number.'],
     ['a sample with no time', 'Time (s),IA (A)\n,1\n', 'Row 2, column "Time (s)": the cell is empty.'],
     ['a time that decreases', 'Time (s),IA (A)\n1,1\n0,1\n', 'Row 3, column "Time (s)": "0" is earlier than'],
     ['two rated currents', 'Time (s),IA (A),Rated current (A)\n0,1,14\n1,1,1\n', '"1" differs from row 2.'],
@@ -162,6 +188,12 @@ describe('rows', () => {
     const text = `Time (s),IA (A),Note\n${`0,1,"${'line\n'.repeat(50)}"\n`.repeat(1000)}`;
 
     expect((await parseContent(text)).recording.timesS).toHaveLength(1000);
+  });
+
+  test('decodes characters that span two chunks', async () => {
+    const { warnings } = await parseCsv(`Time (s),IA (A),Note\n${`0,1,${'€'.repeat(1000)}\n`.repeat(100)}`);
+
+    expect(warnings).toEqual([]);
   });
 
   test('reports rows that were removed after saving', async () => {

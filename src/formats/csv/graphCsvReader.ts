@@ -20,7 +20,7 @@ import {
   type ChannelHeader,
 } from './graphColumns';
 import { getHeaderConversion, type Header } from './header';
-import { parseMeasurementKeyword, parseNumber } from './numberCell';
+import { parseMeasurementKeyword, parseNumber, type DecimalSeparator } from './numberCell';
 import { assertHasRows, createCellError, type Row, type Table } from './table';
 
 export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promise<ParsedFile> {
@@ -32,14 +32,16 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
   const fields = new FileFields(reader, GRAPH_FILE_COLUMNS);
   const warnings: string[] = [];
 
+  let previousTime = -Number.MAX_VALUE;
   const timeChunks: Float64Array[] = [];
   const chunksByChannel = new Map(channelHeaders.map((channel) => [channel, [] as Float64Array[]]));
   await table.scanRows(checkpoint, (rows) => {
     if (rows.length === 0) return;
     if (timeChunks.length === 0) warnings.push(...getMissingUnitWarnings(reader, rows, otherHeaders));
     const times = readColumn(reader, rows, timeHeader);
-    assertAscending(times, timeChunks.at(-1)?.at(-1) ?? -Number.MAX_VALUE, rows, timeHeader);
-    timeChunks.push(times);
+    assertAscending(times, previousTime, rows, timeHeader);
+    previousTime = times.at(-1) ?? previousTime;
+    timeChunks.push(convertToSeconds(1) === 1 ? times : times.map(convertToSeconds));
     for (const [channel, chunks] of chunksByChannel) {
       try {
         chunks.push(readColumn(reader, rows, channel.header));
@@ -60,11 +62,9 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
 
   const channels: Channel[] = [];
   for (const [{ label }, chunks] of chunksByChannel) {
-    channels.push({ ...label, values: concatArrays(Float64Array, chunks) });
-    await checkpoint(1);
+    channels.push({ ...label, values: await concatArrays(Float64Array, chunks, () => checkpoint(1)) });
   }
-  const fileTimes = concatArrays(Float64Array, timeChunks);
-  const timesS = convertToSeconds(1) === 1 ? fileTimes : fileTimes.map(convertToSeconds);
+  const timesS = await concatArrays(Float64Array, timeChunks, () => checkpoint(1));
   const recording = { timesS, channels, ...readFileFields(fields) };
   return { content: { kind: 'graph', recording }, warnings: [...warnings, ...getRowCountWarnings(fields)] };
 }
@@ -95,27 +95,27 @@ async function createReader(table: Table, channels: ChannelHeader[], checkpoint:
  */
 function readColumn(reader: CellReader, rows: Row[], header: Header): Float64Array {
   const { index } = header;
-  const { decimalSeparator } = reader;
-  const cells =
-    decimalSeparator === '.'
-      ? rows.map((row) => row.cells[index])
-      : rows.map((row) => convertToPointDecimal(row.cells[index] ?? '', decimalSeparator));
-  const values = new Float64Array(cells as unknown[] as number[]);
-  // The conversion reads a blank cell as 0.
+  const values = new Float64Array(getPointDecimalCells(rows, index, reader.decimalSeparator) as unknown[] as number[]);
+  // The conversion reads a blank cell as 0, and takes "-Infinity" for a number.
   for (let rowIndex = values.indexOf(0); rowIndex !== -1; rowIndex = values.indexOf(0, rowIndex + 1)) {
-    if (cells[rowIndex]?.trim() === '') values[rowIndex] = NaN;
+    if (rows[rowIndex]?.cells[index]?.trim() === '') values[rowIndex] = NaN;
   }
-  if (!values.includes(NaN)) return values;
+  if (!values.includes(NaN) && !values.includes(-Infinity)) return values;
   rows.forEach((row, rowIndex) => {
-    if (cells[rowIndex] !== '' && Number.isNaN(values[rowIndex])) values[rowIndex] = readCell(reader, row, header);
+    const isConverted = (values[rowIndex] ?? NaN) > -Infinity;
+    if (!isConverted && row.cells[index] !== '') values[rowIndex] = readCell(reader, row, header);
   });
   return values;
 }
 
-/** Returns undefined for a cell that needs the full rules, because its point can be a thousands separator. */
-function convertToPointDecimal(cell: string, separator: ',' | null): string | undefined {
-  if (cell.includes('.')) return undefined;
-  return separator === null ? cell : cell.replace(',', '.');
+/** Returns undefined for each cell that needs the full rules, because its point can be a thousands separator. */
+function getPointDecimalCells(rows: Row[], index: number, separator: DecimalSeparator | null): (string | undefined)[] {
+  if (separator === '.') return rows.map((row) => row.cells[index]);
+  return rows.map((row) => {
+    const cell = row.cells[index];
+    if (cell === undefined || cell.includes('.')) return undefined;
+    return separator === null ? cell : cell.replace(',', '.');
+  });
 }
 
 function readCell(reader: CellReader, row: Row, header: Header): number {

@@ -1,8 +1,9 @@
 import type { Type } from 'arktype';
 
+import { suggestUtf8 } from '../decodeText';
 import { FormatError } from '../formatError';
 import { normalizeKeyword, TEXT_MARK, unescapeText } from './textCell';
-import { findUnitConversion, type UnitConversion } from './units';
+import { findUnitConversion, listConvertibleUnits, type UnitConversion } from './units';
 
 /** A column that a format defines. */
 export interface Column {
@@ -27,6 +28,9 @@ export interface Header {
 /** Captures a name, then a unit in round brackets (which can hold one more pair) or in square brackets. */
 const NAME_AND_UNIT = /^([^]*?) ?(?:[(（]((?:[^()（）]|\([^()]*\))*)[)）]|\[([^[\]]*)\])$/;
 
+/** As in "# Time", "Time/s" and "Time, s". */
+const HEADER_PUNCTUATION = /^#|[/,]/g;
+
 /** "IA" and "UA" can only mean A and V, whereas "P" could be in W or kW, and "Time" in s or ms. */
 const IMPLIED_UNITS = ['A', 'V', 'Hz'];
 
@@ -37,20 +41,23 @@ export function formatHeader({ name, unit }: Column): string {
 export function parseHeader(cell: string, index: number): Header {
   const text = unescapeText(cell);
   const [, name = text, roundUnit, squareUnit] = NAME_AND_UNIT.exec(text) ?? [];
-  const keyword = cell.trimStart().startsWith(TEXT_MARK) ? null : normalizeKeyword(name);
+  const keyword = cell.trimStart().startsWith(TEXT_MARK)
+    ? null
+    : normalizeKeyword(name).replace(HEADER_PUNCTUATION, '');
   return { index, text, name, unit: roundUnit ?? squareUnit ?? null, keyword };
 }
 
-/** Returns the keywords of the headers that name `column`: "P (kW)" has the first, and "p_kw" the second. */
-export function getColumnKeywords(column: Column): [string, string] {
-  return [normalizeKeyword(column.name), normalizeKeyword(formatHeader(column))];
+/** Returns the keywords of the headers that name `column`: the name alone, as of "P (kW)", or with a unit, as of "p_w". */
+export function getColumnKeywords({ name, unit }: Column): string[] {
+  const suffixes = unit === undefined ? [''] : ['', ...listConvertibleUnits(unit)];
+  return suffixes.map((suffix) => normalizeKeyword(name + suffix));
 }
 
-/** Returns the conversion from the unit of `header` to that of `column`; null when there is none. */
+/** Returns the conversion from the unit of `header`, which names `column`, to that of `column`; null when there is none. */
 export function findHeaderConversion(header: Header, column: Column): UnitConversion | null {
   const { unit = '' } = column;
-  const isUnitInName = header.keyword === normalizeKeyword(formatHeader(column));
-  const impliedUnit = isUnitInName || IMPLIED_UNITS.includes(unit) ? unit : '';
+  const unitInName = header.keyword?.slice(normalizeKeyword(column.name).length);
+  const impliedUnit = unitInName || (IMPLIED_UNITS.includes(unit) ? unit : '');
   return findUnitConversion(header.unit?.trim() ?? impliedUnit, unit);
 }
 
@@ -59,7 +66,9 @@ export function getHeaderConversion(header: Header, column: Column): UnitConvers
   const conversion = findHeaderConversion(header, column);
   if (conversion) return conversion;
   const problem = header.unit === null ? 'has no unit' : 'has a unit that the app cannot convert';
-  throw new FormatError(`Column "${header.text}" ${problem}. The app expects "${formatHeader(column)}".`);
+  throw new FormatError(
+    `Column "${header.text}" ${problem}. The app expects "${formatHeader(column)}".${suggestUtf8(header.text)}`,
+  );
 }
 
 /** Returns every header that names `column`. A fitting unit wins, so "Time (s)" and "Time" can be in one file. */

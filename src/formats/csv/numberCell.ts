@@ -8,10 +8,10 @@ const NOT_MEASURED = /^(|-|—|nan|#?n\/a)$/i;
 
 /** Thousands are grouped by the other separator, a space or an apostrophe. */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([,\s']\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
-  ',': /^[-+]?(?=,?\d)(\d*|[1-9]\d{0,2}([.\s']\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
+  '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([,\s'’]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
+  ',': /^[-+]?(?=,?\d)(\d*|[1-9]\d{0,2}([.\s'’]\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
 };
-const GROUP_SEPARATORS: Record<DecimalSeparator, RegExp> = { '.': /[,\s']/g, ',': /[.\s']/g };
+const GROUP_SEPARATORS: Record<DecimalSeparator, RegExp> = { '.': /[,\s'’]/g, ',': /[.\s'’]/g };
 
 /** Returns NaN when `cell` is not a number written with `separator`. */
 export function parseNumber(cell: string, separator: DecimalSeparator): number {

@@ -1,7 +1,8 @@
-import { decodeText, hasUndecodedText, UNDECODED_TEXT_WARNING } from '../decodeText';
+import { UNDECODED_TEXT_WARNING } from '../decodeText';
 import type { ParsedFile } from '../fileParts';
 import { FormatError } from '../formatError';
-import type { Checkpoint } from '../parseProgress';
+import { scaleCheckpoint, type Checkpoint } from '../parseProgress';
+import { decodeCsvText } from './csvText';
 import { GRAPH_COLUMNS, SAMPLE_TIME } from './graphColumns';
 import { readGraphCsv } from './graphCsvReader';
 import { findHeaderConversion, findHeaders, type Column, type Header } from './header';
@@ -29,22 +30,25 @@ const MIN_KNOWN_COLUMN_COUNT = 3;
 
 /** Reads a status, log, graph or settings file. The header decides the kind. */
 export async function readCsv(bytes: Uint8Array, checkpoint: Checkpoint): Promise<ParsedFile> {
-  const text = decodeText(bytes);
-  await checkpoint(0);
-  const layout = detectLayout(text, KNOWN_COLUMNS);
+  const text = await decodeCsvText(bytes, scaleCheckpoint(checkpoint, 0, 0));
+  const [firstChunk = ''] = text.chunks;
+  const layout = detectLayout(firstChunk, KNOWN_COLUMNS);
   if (layout === null || layout.headers.every((header) => header.text === '')) {
     throw new FormatError('The file is empty.');
   }
-  if (layout.dataHeaders.length === 0 && text.includes('\0')) {
+  if (firstChunk.includes('\0') && !matchesFormat(layout.headers)) {
     throw new FormatError('The file is not a CSV, COMTRADE, PDF or zip file.');
   }
   const { content, warnings } = await selectFormat(layout.headers).read(new Table(text, layout), checkpoint);
-  return { content, warnings: hasUndecodedText(text) ? [UNDECODED_TEXT_WARNING, ...warnings] : warnings };
+  return { content, warnings: text.hasUndecodedText ? [UNDECODED_TEXT_WARNING, ...warnings] : warnings };
 }
 
 /** Returns true when `text`, the start of a file, has the header of one of the formats. */
 export function hasCsvHeader(text: string): boolean {
-  const headers = detectLayout(text, KNOWN_COLUMNS)?.headers ?? [];
+  return matchesFormat(detectLayout(text, KNOWN_COLUMNS)?.headers ?? []);
+}
+
+function matchesFormat(headers: readonly Header[]): boolean {
   return hasSampleTime(headers) || selectFormat(headers) !== GRAPH_FORMAT;
 }
 

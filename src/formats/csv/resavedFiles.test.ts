@@ -29,6 +29,7 @@ const VARIANTS: Record<string, (rows: Rows) => string | Uint8Array> = {
   'decimal commas in quotes': (rows) => formatLocalized(rows, 'de-DE', ','),
   'thousands commas': (rows) => formatLocalized(rows, 'en-US', ','),
   'thousands spaces': (rows) => formatLocalized(rows, 'fr-FR', ';'),
+  'thousands apostrophes': (rows) => formatLocalized(rows, 'de-CH', ';'),
   exponents: (rows) => format(mapNumbers(rows, (cell) => Number(cell).toExponential().toUpperCase())),
   'typographic minus signs': (rows) => format(mapNumbers(rows, (cell) => cell.replace('-', '−'))),
   'no byte order mark': (rows) => format(rows),
@@ -46,6 +47,8 @@ const VARIANTS: Record<string, (rows: Rows) => string | Uint8Array> = {
     format(rows).replace(/Pump controller|Phase loss|Running|Class 10/g, (label) => label.toUpperCase()),
   'units in square brackets': ([header, ...rows]) =>
     format([header.map((cell) => cell.replace(/\((.*)\)/, '[$1]')), ...rows]),
+  'each row in one quoted cell': ([header, ...rows]) =>
+    format([header]) + format(rows.map((cells) => [format([cells]).trimEnd()])),
   'reversed columns': (rows) => format(rows.map((cells) => [...cells].reverse())),
   'an extra column of text': (rows) => format(addColumn(rows, 'Remarks', 'checked')),
   'an extra column of numbers': (rows) => format(addColumn(rows, 'Line', '1,5')),

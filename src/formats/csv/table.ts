@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 
+import { suggestUtf8 } from '../decodeText';
 import { FormatError } from '../formatError';
 import type { Checkpoint } from '../parseProgress';
+import type { CsvText } from './csvText';
 import { findHeaders, formatHeader, type Column, type Header } from './header';
 import type { Layout } from './layout';
 
@@ -11,18 +13,16 @@ export interface Row {
   cells: string[];
 }
 
-/** The characters parsed between two checkpoints. */
-const SLICE_LENGTH = 32 * 1024;
-const MAX_SLICE_LENGTH = 1024 * 1024;
+const MAX_ROW_LENGTH = 1024 * 1024;
 
-/** The text of a CSV file, read as a header and data rows. Rows are parsed in slices and never all held at once. */
+/** The text of a CSV file, read as a header and data rows. Rows are parsed chunk by chunk and never all held at once. */
 export class Table {
   private readonly headerByColumn = new Map<Column, Header | null>();
   /** A spreadsheet can omit the empty cells at the end of a row, but only a column of notes can be missing safely. */
   private readonly minCellCount: number;
 
   constructor(
-    private readonly text: string,
+    private readonly text: CsvText,
     readonly layout: Layout,
   ) {
     this.minCellCount = (layout.dataHeaders.at(-1)?.index ?? 0) + 1;
@@ -34,7 +34,7 @@ export class Table {
 
   /** False when no cell can hold a comma, which rules out decimal commas. */
   get canHoldCommas(): boolean {
-    return !this.isCommaDelimited || this.text.includes('"');
+    return !this.isCommaDelimited || this.text.hasQuotes;
   }
 
   findHeader(column: Column): Header | null {
@@ -57,15 +57,16 @@ export class Table {
 
   /** Passes the non-empty data rows to `visitRows` in batches, until it returns a value, which is the result. */
   async scanRows<Result>(checkpoint: Checkpoint, visitRows: (rows: Row[]) => Result | void): Promise<Result | null> {
+    const { chunks } = this.text;
     let firstRowNumber = 1;
-    for (let start = 0; start < this.text.length;) {
-      const { cellRows, end } = this.parseSlice(start, firstRowNumber);
-      const rows = this.selectDataRows(cellRows, firstRowNumber);
-      firstRowNumber += cellRows.length;
-      const result = visitRows(rows);
+    let pendingText = '';
+    for (const [index, chunk] of chunks.entries()) {
+      const { cellRows, remainder } = this.parseRows(pendingText + chunk, index === chunks.length - 1, firstRowNumber);
+      const result = visitRows(this.selectDataRows(cellRows, firstRowNumber));
       if (result !== undefined) return result as Result;
-      start = end;
-      await checkpoint(end / this.text.length);
+      firstRowNumber += cellRows.length;
+      pendingText = remainder;
+      await checkpoint((index + 1) / chunks.length);
     }
     return null;
   }
@@ -89,28 +90,27 @@ export class Table {
   }
 
   /**
-   * Parses whole rows from `start`. Papa's own chunking copies the remaining text for each chunk, which is quadratic
-   * on Hermes. A slice that ends inside a quoted cell is extended.
+   * Parses the whole rows at the start of `text`, and returns the text after them. Papa's own chunking copies the
+   * remaining text for each chunk, which is quadratic on Hermes.
    */
-  private parseSlice(start: number, firstRowNumber: number): { cellRows: string[][]; end: number } {
-    const { delimiter, newline } = this.layout;
-    for (let length = SLICE_LENGTH; ; length *= 2) {
-      const newlineIndex = this.text.indexOf(newline, start + length);
-      const end = newlineIndex === -1 ? this.text.length : newlineIndex + 1;
-      if (end - start > MAX_SLICE_LENGTH) {
-        throw new FormatError(
-          `Row ${firstRowNumber} or a row after it is too long, or has a quote that is not closed.`,
-        );
-      }
-      const { data, errors } = Papa.parse<string[]>(this.text.slice(start, end), { delimiter, newline });
-      const [error] = errors;
-      // Papa reports an empty row after the last newline.
-      if (!error) return { cellRows: newlineIndex === -1 ? data : data.slice(0, -1), end };
-      if (error.code !== 'MissingQuotes' || end === this.text.length) {
-        const rowNumber = firstRowNumber + (error.row ?? 0);
-        throw new FormatError(`Row ${rowNumber} has a quote that is not closed. The file may be cut off.`);
-      }
+  private parseRows(
+    text: string,
+    isLast: boolean,
+    firstRowNumber: number,
+  ): { cellRows: string[][]; remainder: string } {
+    if (text.length > MAX_ROW_LENGTH) {
+      throw new FormatError(`Row ${firstRowNumber} or a row after it is too long, or has a quote that is not closed.`);
     }
+    const { delimiter, newline } = this.layout;
+    const end = isLast ? text.length : text.lastIndexOf(newline) + 1;
+    const { data, errors } = Papa.parse<string[]>(text.slice(0, end), { delimiter, newline });
+    const [error] = errors;
+    // Papa reports an empty row after the last newline.
+    if (!error) return { cellRows: isLast ? data : data.slice(0, -1), remainder: text.slice(end) };
+    // The newline is inside a quoted cell, which the next chunk can close.
+    if (error.code === 'MissingQuotes' && !isLast) return { cellRows: [], remainder: text };
+    const rowNumber = firstRowNumber + (error.row ?? 0);
+    throw new FormatError(`Row ${rowNumber} has a quote that is not closed. The file may be cut off.`);
   }
 
   private selectDataRows(cellRows: string[][], firstRowNumber: number): Row[] {
@@ -118,14 +118,23 @@ export class Table {
     const columnCount = headers.length;
     const rows: Row[] = [];
     for (let index = Math.max(0, headerRowNumber + 1 - firstRowNumber); index < cellRows.length; index++) {
-      const cells = cellRows[index] ?? [];
+      let cells = cellRows[index] ?? [];
       // The first cell settles almost every row, without a call for each cell.
       if (!cells[0]?.trim() && cells.every(isBlank)) continue;
       const number = firstRowNumber + index;
+      if (cells.length === 1) cells = this.splitQuotedRow(cells);
       if (cells.length !== columnCount) this.assertCellCount(cells, number);
       rows.push({ number, cells });
     }
     return rows;
+  }
+
+  /** Excel opens a file with another delimiter as one column, and then saves each row that has quotes as one quoted cell. */
+  private splitQuotedRow(cells: string[]): string[] {
+    const { delimiter, newline } = this.layout;
+    const { data, errors } = Papa.parse<string[]>(cells.join(), { delimiter, newline });
+    const [splitCells = cells] = data;
+    return data.length === 1 && errors.length === 0 ? splitCells : cells;
   }
 
   private assertCellCount(cells: string[], rowNumber: number): void {
@@ -142,7 +151,7 @@ export class Table {
 export function createCellError(row: Row, header: Header, problem: string): FormatError {
   const cell = row.cells[header.index]?.trim() ?? '';
   const description = cell === '' ? 'the cell is empty' : `"${shortenText(cell, 40)}" ${problem}`;
-  return new FormatError(`Row ${row.number}, column "${header.text}": ${description}.`);
+  return new FormatError(`Row ${row.number}, column "${header.text}": ${description}.${suggestUtf8(cell)}`);
 }
 
 export function assertHasRows(rowCount: number): void {

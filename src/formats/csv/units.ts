@@ -10,15 +10,24 @@ const UNIT_FAMILIES: readonly Readonly<Record<string, number>>[] = [
   { varh: 1, kvarh: 1e3, Mvarh: 1e6 },
 ];
 
+function getUnitFamily(unit: string): Readonly<Record<string, number>> {
+  return UNIT_FAMILIES.find((units) => unit in units) ?? { [unit]: 1 };
+}
+
 export interface UnitConversion {
   /** The standard spelling of the source unit: "kW" for "KW". */
   sourceUnit: string;
   convert: (value: number) => number;
 }
 
+/** Returns the units that convert to `unit`, itself included. */
+export function listConvertibleUnits(unit: string): string[] {
+  return Object.keys(getUnitFamily(unit));
+}
+
 /** Returns null when `sourceUnit` is not a unit of the same quantity as `targetUnit`, or could be two of them ("mw"). */
 export function findUnitConversion(sourceUnit: string, targetUnit: string): UnitConversion | null {
-  const family = UNIT_FAMILIES.find((units) => targetUnit in units) ?? { [targetUnit]: 1 };
+  const family = getUnitFamily(targetUnit);
   const foldCase = (unit: string): string => unit.normalize('NFKC').toLowerCase().replace(/\s/g, '');
   const matches = Object.entries(family).filter(([unit]) => foldCase(unit) === foldCase(sourceUnit));
   const match = matches.length === 1 ? matches[0] : matches.find(([unit]) => unit === sourceUnit);
