@@ -64,7 +64,8 @@ function findMainChannels(channels: readonly ChartChannel[], group: ChannelGroup
     return candidates.length > 1 ? (candidates.find(hasSignal) ?? candidates.slice(0, 1)) : candidates;
   });
   // A single phase can be the only readable label of a three-phase set.
-  return phaseChannels.length > 1 ? phaseChannels : members.slice(0, DEFAULT_CHANNELS_PER_GROUP);
+  const minPhaseCount = members.some(({ role }) => role.phase === null) ? 2 : 1;
+  return phaseChannels.length >= minPhaseCount ? phaseChannels : members.slice(0, DEFAULT_CHANNELS_PER_GROUP);
 }
 
 /** Returns `indexes` plus those of the main channels of `group` that fit within the limits. */

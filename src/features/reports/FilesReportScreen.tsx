@@ -18,18 +18,20 @@ import { FILE_KINDS } from '../files/fileKinds';
 import { goBack } from '../startup/goBack';
 import { useStorage } from '../startup/StorageContext';
 import { ChoiceRow } from './ChoiceRow';
-import { createFilesContent, describeUsage, findSelectionProblem, type ReportFile } from './reportFiles';
+import {
+  createFilesContent,
+  describeUsage,
+  findSelectionProblem,
+  isUsable,
+  selectDefaultFiles,
+  toggleReportFile,
+  type ReportFile,
+} from './reportFiles';
 import { ReportForm } from './ReportForm';
-import { toggleItem } from './toggleItem';
 import { useReportFiles } from './useReportFiles';
 
-function isUsable({ content }: ReportFile): boolean {
-  return content.kind !== 'unusable';
-}
-
 function FilesForm({ header, reportFiles }: { header: ReactElement; reportFiles: ReportFile[] }): ReactElement {
-  const [excludedFiles, setExcludedFiles] = useState<ReportFile[]>([]);
-  const includedFiles = reportFiles.filter((entry) => isUsable(entry) && !excludedFiles.includes(entry));
+  const [includedFiles, setIncludedFiles] = useState(() => selectDefaultFiles(reportFiles));
 
   function renderRow(entry: ReportFile, isBusy: boolean): ReactElement {
     const { id, name, kind, isTrip } = entry.file;
@@ -37,12 +39,12 @@ function FilesForm({ header, reportFiles }: { header: ReactElement; reportFiles:
       <ChoiceRow
         key={id}
         title={name}
-        subtitle={excludedFiles.includes(entry) ? 'Left out' : describeUsage(entry, includedFiles)}
+        subtitle={describeUsage(entry, includedFiles)}
         icon={FILE_KINDS[kind].icon}
         tone={isTrip ? 'danger' : FILE_KINDS[kind].tone}
         isChecked={includedFiles.includes(entry)}
         isDisabled={isBusy || !isUsable(entry)}
-        onToggle={() => setExcludedFiles(toggleItem(excludedFiles, entry))}
+        onToggle={() => setIncludedFiles(toggleReportFile(includedFiles, entry))}
       />
     );
   }

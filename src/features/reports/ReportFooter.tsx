@@ -50,6 +50,7 @@ export function ReportFooter({
             icon={Share2}
             variant="secondary"
             onPress={() => runTask(() => shareFiles([state.file]))}
+            style={BUTTON_ROW_ITEM}
           />
         )}
         <Button

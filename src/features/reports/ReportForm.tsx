@@ -59,7 +59,7 @@ export function ReportForm({
   }
 
   function getLeaveWarning(): string | null {
-    if (hasUnsavedText(text, state)) return 'The text that you typed is in no saved report, and will be lost.';
+    if (hasUnsavedText(text, state)) return 'The site and notes that you typed will be lost.';
     return isBusy ? 'The report is not finished.' : null;
   }
 

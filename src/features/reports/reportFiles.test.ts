@@ -1,13 +1,23 @@
 import { LOG_CONTENT, SETTINGS_CONTENT } from '../../../test/helpers/fileContents';
 import { createStatusContent } from '../../../test/helpers/fileSamples';
 import { createEvents } from '../../../test/helpers/reportData';
-import { createFilesContent, findSelectionProblem } from './reportFiles';
+import {
+  createFilesContent,
+  describeUsage,
+  findSelectionProblem,
+  selectDefaultFiles,
+  toggleReportFile,
+} from './reportFiles';
 
 const PUMP_FILE = { kind: 'status', deviceName: 'Well 3 pump', deviceSerial: '007' };
 const EARLIER_TIME = LOG_CONTENT.events[1].at;
 
+function createReportFiles(contents) {
+  return contents.map((content, index) => ({ file: { name: `File ${index}` }, content }));
+}
+
 function createContent(...contents) {
-  return createFilesContent(contents.map((content, index) => ({ file: { name: `File ${index}` }, content })));
+  return createFilesContent(createReportFiles(contents));
 }
 
 test('refuses files with different serial numbers under one device name', () => {
@@ -28,22 +38,32 @@ test('refuses a selection of reports only', () => {
   expect(findSelectionProblem([{ ...PUMP_FILE, kind: 'report' }])?.title).toBe('Nothing to report on');
 });
 
-test('takes the status that was measured last, and lists the other as left out', () => {
-  const newestStatus = createStatusContent();
+test('includes the status and the settings that were measured last', () => {
+  const files = createReportFiles([
+    createStatusContent(),
+    createStatusContent({ at: EARLIER_TIME }),
+    { ...SETTINGS_CONTENT, readAt: EARLIER_TIME },
+    SETTINGS_CONTENT,
+  ]);
 
-  const { status, sources } = createContent(createStatusContent({ at: EARLIER_TIME }), newestStatus);
+  const includedFiles = selectDefaultFiles(files);
 
-  expect(status).toBe(newestStatus);
-  expect(sources.map(({ usage }) => usage)).toEqual([
-    'Left out: another file has the latest readings.',
+  expect(files.map((entry) => describeUsage(entry, includedFiles))).toEqual([
     'Readings of 10 Jan 2027, 02:14:36',
+    'Left out: a report takes one status file. Readings of 10 Jan 2027, 01:14:36',
+    'Left out: a report takes one settings file. Settings of 10 Jan 2027, 01:14:36',
+    'Settings of 10 Jan 2027, 02:14:36',
   ]);
 });
 
-test('takes the settings that were read last', () => {
-  const { settings } = createContent({ ...SETTINGS_CONTENT, readAt: EARLIER_TIME }, SETTINGS_CONTENT);
+test('choosing an earlier status replaces the included one', () => {
+  const [log, status, earlierStatus] = createReportFiles([
+    LOG_CONTENT,
+    createStatusContent(),
+    createStatusContent({ at: EARLIER_TIME }),
+  ]);
 
-  expect(settings).toBe(SETTINGS_CONTENT);
+  expect(toggleReportFile([log, status], earlierStatus)).toEqual([log, earlierStatus]);
 });
 
 test('merges overlapping logs, with each event once', () => {

@@ -10,6 +10,7 @@ import { getEventName } from '../logs/logItems';
 import { formatList } from '../settings/formatSetting';
 import { createMissingSection, type ReportContent, type ReportLog } from './reportData';
 import type { ReportGraph } from './reportGraph';
+import { toggleItem } from './toggleItem';
 
 /** Each graph takes a page, and each file is parsed before the form opens. */
 const MAX_FILE_COUNT = 30;
@@ -56,10 +57,32 @@ function listContents<Kind extends UsableContent['kind']>(
     .filter((content): content is Extract<UsableContent, { kind: Kind }> => content.kind === kind);
 }
 
-/** Compares the times of the measurements, which the order of import does not reflect. */
-function findNewest<Content extends StatusContent | SettingsContent>(contents: Content[]): Content | undefined {
-  const getEpochMs = (content: Content): number => getContentTime(content)?.epochMs ?? 0;
-  return [...contents].sort((first, second) => getEpochMs(second) - getEpochMs(first))[0];
+/** A report has one set of readings and one set of settings. */
+function isExclusive({ content }: ReportFile): boolean {
+  return content.kind === 'status' || content.kind === 'settings';
+}
+
+export function isUsable({ content }: ReportFile): boolean {
+  return content.kind !== 'unusable';
+}
+
+/** Adds or removes `entry`. A status or settings file replaces the included one of its kind. */
+export function toggleReportFile(includedFiles: readonly ReportFile[], entry: ReportFile): ReportFile[] {
+  const isReplaced = (other: ReportFile): boolean =>
+    other !== entry && isExclusive(other) && other.content.kind === entry.content.kind;
+  return toggleItem(includedFiles, entry).filter((other) => !isReplaced(other));
+}
+
+function getMeasurementEpochMs({ content }: ReportFile): number {
+  return content.kind === 'status' || content.kind === 'settings' ? (getContentTime(content)?.epochMs ?? 0) : 0;
+}
+
+/** Returns every log and graph, and the status and the settings that were measured last. */
+export function selectDefaultFiles(files: readonly ReportFile[]): ReportFile[] {
+  return files
+    .filter(isUsable)
+    .sort((first, second) => getMeasurementEpochMs(first) - getMeasurementEpochMs(second))
+    .reduce<ReportFile[]>(toggleReportFile, []);
 }
 
 /** Returns each event of `logs` once, or null when there is no log. */
@@ -78,22 +101,16 @@ function mergeLogs(logs: readonly LogContent[]): ReportLog | null {
   };
 }
 
-/** Returns what a report of `includedFiles` takes from `reportFile`, or why it takes nothing. */
-export function describeUsage({ content }: ReportFile, includedFiles: readonly ReportFile[]): string {
+function describeContent({ content }: ReportFile, isMerged: boolean): string {
   switch (content.kind) {
     case 'unusable':
-      return `Left out: ${content.reason}`;
+      return content.reason;
     case 'status':
-      return content === findNewest(listContents(includedFiles, 'status'))
-        ? `Readings of ${formatDateTime(content.status.at)}`
-        : 'Left out: another file has the latest readings.';
+      return `Readings of ${formatDateTime(content.status.at)}`;
     case 'settings':
-      return content === findNewest(listContents(includedFiles, 'settings'))
-        ? `Settings of ${formatDateTime(content.readAt)}`
-        : 'Left out: another file has the latest settings.';
+      return `Settings of ${formatDateTime(content.readAt)}`;
     case 'log': {
       const count = formatCount(content.events.length, getEventName(content.filter));
-      const isMerged = listContents(includedFiles, 'log').length > 1;
       return [count, content.filter && 'filtered', isMerged && 'merged with the other logs'].filter(Boolean).join(', ');
     }
     case 'graph': {
@@ -103,10 +120,18 @@ export function describeUsage({ content }: ReportFile, includedFiles: readonly R
   }
 }
 
-/** Takes the newest status, the newest settings, the union of the logs, and every graph, newest first. */
+/** Returns what a report of `includedFiles` takes from `entry`, or that it is left out. */
+export function describeUsage(entry: ReportFile, includedFiles: readonly ReportFile[]): string {
+  if (includedFiles.includes(entry)) return describeContent(entry, listContents(includedFiles, 'log').length > 1);
+  const isSuperseded = isExclusive(entry) && includedFiles.some(({ content }) => content.kind === entry.content.kind);
+  const label = isSuperseded ? `Left out: a report takes one ${entry.content.kind} file` : 'Left out';
+  return `${label}. ${describeContent(entry, false)}`;
+}
+
+/** `files` has at most one status and one settings file. The logs are merged, and the graphs ordered newest first. */
 export function createFilesContent(files: readonly ReportFile[]): ReportContent {
-  const status = findNewest(listContents(files, 'status'));
-  const settings = findNewest(listContents(files, 'settings'));
+  const [status] = listContents(files, 'status');
+  const [settings] = listContents(files, 'settings');
   const log = mergeLogs(listContents(files, 'log'));
   const graphs = listContents(files, 'graph').sort(
     (first, second) => (second.graph.at?.epochMs ?? 0) - (first.graph.at?.epochMs ?? 0),

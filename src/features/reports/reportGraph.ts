@@ -47,6 +47,7 @@ export function createReportGraph(source: Recording, fileName: string | null): R
   const remarks = [
     `${formatCount(source.timesS.length, 'sample')}.`,
     recording !== source && 'Waveforms are shown as per-cycle RMS.',
+    recording.waveformFrequencyHz !== null && 'The values are instantaneous, not RMS.',
     series.length < channels.length &&
       `${formatNumber(series.length)} of ${formatCount(channels.length, 'channel')} are shown.`,
     Boolean(finding?.interval) && 'The shaded interval is the fault.',

@@ -18,7 +18,7 @@ async function loadContent(
   file: SavedFile,
   options: ParseOptions,
 ): Promise<ReportFile['content']> {
-  if (file.kind === 'report') return { kind: 'unusable', reason: 'a report cannot include another report.' };
+  if (file.kind === 'report') return { kind: 'unusable', reason: 'A report cannot include another report.' };
   try {
     const checkpoint = createCheckpoint(options);
     const { content, warnings } = await parseFile(await savedFiles.read(file), options);
@@ -28,7 +28,7 @@ async function loadContent(
     const remarks = [...graph.remarks, ...warnings];
     return { kind: 'graph', device: content.recording.device, graph: { ...graph, remarks } };
   } catch (error) {
-    return { kind: 'unusable', reason: `the file cannot be read. ${describeFileError(error)}` };
+    return { kind: 'unusable', reason: `The file cannot be read. ${describeFileError(error)}` };
   }
 }
 

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import type { TripHeader } from '@/domain/tripRecord';
@@ -120,7 +121,22 @@ function TripView({ reference }: { reference: TripReference }): ReactElement {
         )
       }
     >
-      {content && <AnalyzedRecordingView recording={content.recording} name={createDefaultName(content)} />}
+      {content && (
+        <AnalyzedRecordingView
+          recording={content.recording}
+          name={createDefaultName(content)}
+          below={
+            header && (
+              <Button
+                label="Service report"
+                icon={FileText}
+                variant="secondary"
+                onPress={() => router.navigate(`/device/report?tripId=${header.id}`)}
+              />
+            )
+          }
+        />
+      )}
       {result?.status === 'overwritten' && <OverwrittenNotice />}
       {result?.status === 'not_recorded' && (
         <NotRecordedNotice newestHeader={result.newestHeader} nowMs={nowMs} onRetry={retryDownload} />

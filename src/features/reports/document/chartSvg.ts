@@ -16,6 +16,8 @@ const MIN_SHADING_WIDTH_PX = 3;
 const MIN_MARKER_LABEL_X_PX = 220;
 /** SVG text does not wrap. The legend has each name in full. */
 const MAX_TITLE_LENGTH = 80;
+/** A square around the current point, for a sample that has a gap on both sides. */
+const ISOLATED_POINT_PATH = 'm-1,-1h2v2h-2z';
 
 function roundPx(valuePx: number): number {
   return Math.round(10 * valuePx) / 10;
@@ -27,7 +29,8 @@ function createOutline(frame: PaneFrame, run: readonly EnvelopePoint[]): string 
     `${roundPx(convertTimeToX(frame, timeS))},${roundPx(convertValueToY(frame, value))}`;
   const maxima = run.map(({ timeS, max }) => formatVertex(timeS, max));
   const minima = run.map(({ timeS, min }) => formatVertex(timeS, min));
-  return `M${[...maxima, ...minima.reverse()].join(' ')}Z`;
+  const outline = `M${[...maxima, ...minima.reverse()].join(' ')}Z`;
+  return run.length === 1 ? outline + ISOLATED_POINT_PATH : outline;
 }
 
 /** The fill is translucent, so that the band of a dense channel does not hide the others. */

@@ -61,7 +61,7 @@ function summarizeLog(log: ReportLog): SummaryRow {
 }
 
 function summarizeGraph({ title, at, fileName, finding }: ReportGraph): SummaryRow {
-  const origin = `${[title, at ? formatDateTime(at) : fileName].filter(Boolean).join(', ')}.`;
+  const origin = `${[title, at && formatDateTime(at), fileName && `file “${fileName}”`].filter(Boolean).join(', ')}.`;
   if (finding === null) return { label: 'Graph', headline: NO_FINDING_TEXT, tone: null, details: [origin] };
   return { label: 'Finding', headline: finding.title, tone: finding.tone, details: [origin, finding.deviceNote] };
 }
