@@ -61,6 +61,11 @@ function getMaxCurrentA({ currentsA }: Segment): number {
   return Math.max(currentsA.A, currentsA.B, currentsA.C);
 }
 
+/** Returns the highest phase current; for a single sample, which may be a spike on one phase, the median phase. */
+function getConfirmedCurrentA(segment: Segment): number {
+  return segment.sampleCount > 1 ? getMaxCurrentA(segment) : computeMedian(Object.values(segment.currentsA));
+}
+
 function computeStoppedLimitA(segments: readonly Segment[], peakA: number): number {
   const lowestA = segments.reduce((lowest, segment) => Math.min(lowest, getMaxCurrentA(segment)), Infinity);
   const lowest = segments.filter((segment) => getMaxCurrentA(segment) <= OFFSET_MARGIN_RATIO * lowestA);
@@ -159,7 +164,7 @@ function isStartResolved({ segments, stopBefore }: SegmentGroup): boolean {
 export function findRuns(segments: readonly Segment[], recording: Pick<Recording, 'ratedCurrentA' | 'trip'>): Run[] {
   const ratedCurrentA = recording.ratedCurrentA || NaN;
   const isRated = !Number.isNaN(ratedCurrentA);
-  const peakA = findFinitePeak(segments.map(getMaxCurrentA));
+  const peakA = findFinitePeak(segments.map(getConfirmedCurrentA));
   const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(segments, peakA);
   const minRunPeakA = isRated ? 0 : Math.max(MIN_RUN_PEAK_A, MIN_RUN_TO_PEAK_RATIO * peakA);
 

@@ -51,7 +51,7 @@ function isSpike({ currentUnbalancePct, meanCurrentA, sampleCount }: Segment): b
 
 function isSettled(segments: readonly Segment[], index: number): boolean {
   const segment = segments[index];
-  if (!segment) return false;
+  if (!segment || (segment.sampleCount === 1 && isSpike(segment))) return false;
   const elapsedS = segment.startS - getInterval(segments).startS;
   const settledS = segment.startS + Math.max(MIN_SETTLING_TIME_S, SETTLING_TO_ELAPSED_RATIO * elapsedS);
   let laterIndex = index;
