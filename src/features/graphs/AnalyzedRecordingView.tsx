@@ -2,6 +2,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Recording } from '@/domain/recording';
+import { ButtonRow } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatCount } from '@/ui/formatNumber';
 
@@ -15,11 +16,13 @@ interface AnalyzedRecordingViewProps {
   recording: Recording;
   /** The title of the full screen, and the name of the export. */
   name: string;
+  /** A button beside the export. */
+  action?: ReactNode;
   below?: ReactNode;
 }
 
 /** A complete recording with its finding and its export, for a trip and for a graph file. */
-export function AnalyzedRecordingView({ recording, name, below }: AnalyzedRecordingViewProps): ReactElement {
+export function AnalyzedRecordingView({ recording, name, action, below }: AnalyzedRecordingViewProps): ReactElement {
   const analysis = useAnalysis(recording);
   const sampleCount = recording.timesS.length;
   if (analysis === null) {
@@ -36,7 +39,10 @@ export function AnalyzedRecordingView({ recording, name, below }: AnalyzedRecord
       above={finding && <FindingCard finding={finding} deviceCause={recording.trip?.cause ?? null} />}
       below={
         <>
-          {sampleCount > 0 && <ComtradeExportButton recording={recording} name={name} />}
+          <ButtonRow>
+            {sampleCount > 0 && <ComtradeExportButton recording={recording} name={name} />}
+            {action}
+          </ButtonRow>
           {below}
         </>
       }

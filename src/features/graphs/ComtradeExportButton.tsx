@@ -6,7 +6,7 @@ import { writeComtradeZip } from '@/formats/comtrade/writeComtradeZip';
 import { CancelledError } from '@/formats/parseProgress';
 import { useServices } from '@/services/ServicesProvider';
 import { encodeExportName } from '@/storage/exportName';
-import { Button } from '@/ui/Button';
+import { Button, BUTTON_ROW_ITEM } from '@/ui/Button';
 import { showError } from '@/ui/toast';
 
 import { describeFileError } from '../files/describeFileError';
@@ -40,7 +40,13 @@ export function ComtradeExportButton({ recording, name }: ComtradeExportButtonPr
 
   return (
     <>
-      <Button label="Export COMTRADE" icon={Share2} variant="secondary" onPress={() => runTask(exportRecording)} />
+      <Button
+        label="Export COMTRADE"
+        icon={Share2}
+        variant="secondary"
+        onPress={() => runTask(exportRecording)}
+        style={BUTTON_ROW_ITEM}
+      />
       {fraction !== null && <ProgressSheet title="Exporting COMTRADE" fraction={fraction} onCancel={abortTask} />}
     </>
   );

@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TripHeader } from '@/domain/tripRecord';
 import { useSessionState } from '@/session/SessionContext';
@@ -125,10 +126,12 @@ function TripView({ reference }: { reference: TripReference }): ReactElement {
         <AnalyzedRecordingView
           recording={content.recording}
           name={createDefaultName(content)}
-          below={
+          action={
             header && (
               <Button
-                label="Service report"
+                label="Report"
+                accessibilityLabel="Service report"
+                style={styles.reportButton}
                 icon={FileText}
                 variant="secondary"
                 onPress={() => router.navigate(`/device/report?tripId=${header.id}`)}
@@ -151,3 +154,6 @@ export function TripScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <TripView key={id} reference={id === 'current' ? id : Number(id)} />;
 }
+
+// No minimum width, so that it fits beside the longer label of the export.
+const styles = StyleSheet.create({ reportButton: { flexGrow: 1 } });
