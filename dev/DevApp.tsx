@@ -4,6 +4,7 @@ import { use, type ReactElement } from 'react';
 
 import type { Services } from '@/services/services';
 import { ServicesProvider } from '@/services/ServicesProvider';
+import { ThemeProvider } from '@/ui/ThemeProvider';
 
 import { SimulatorPanel } from './panel/SimulatorPanel';
 import type { Simulator } from './simulator/simulator';
@@ -19,7 +20,9 @@ export function DevApp({ simulator, servicesPromise }: DevAppProps): ReactElemen
   return (
     <ServicesProvider services={use(servicesPromise)}>
       <ExpoRoot context={routeContext} />
-      <SimulatorPanel simulator={simulator} />
+      <ThemeProvider>
+        <SimulatorPanel simulator={simulator} />
+      </ThemeProvider>
     </ServicesProvider>
   );
 }

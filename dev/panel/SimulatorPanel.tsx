@@ -18,7 +18,7 @@ import { PhoneSection } from './PhoneSection';
 const REFRESH_INTERVAL_MS = 500;
 const MAX_DRAWER_WIDTH = 400;
 
-/** A handle inside the screens' right margin that opens the simulator's controls. It needs none of the app's providers. */
+/** A handle inside the screens' right margin that opens the simulator's controls. */
 export function SimulatorPanel({ simulator }: { simulator: Simulator }): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);

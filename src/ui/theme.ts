@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { THEMES, type Theme } from './palette';
 
@@ -35,8 +36,10 @@ export const TYPOGRAPHY = {
   tab: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 
+export const ThemeContext = createContext<Theme>(THEMES.light);
+
 export function useTheme(): Theme {
-  return THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet for each theme, once, and returns a hook that selects the active one. */

@@ -50,8 +50,6 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: NO_INSETS });
   await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'light' });
-  // A component that mounts before the change event is dispatched makes Chromium drop that event.
-  await page.waitForTimeout(SETTLE_TIME_MS);
 }
 
 /** Like `captureState`, with the page's timers paused. Call `page.clock.install()` before `openApp`. */

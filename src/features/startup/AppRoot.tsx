@@ -5,9 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SessionManagerProvider } from '@/session/SessionManagerProvider';
 import { SheetHost } from '@/ui/SheetHost';
@@ -15,6 +13,7 @@ import { FONT_FAMILIES, useTheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/ToastHost';
 
 import { FailureScreen } from './FailureScreen';
+import { ScreenProviders } from './ScreenProviders';
 import { StorageContext } from './StorageContext';
 import { useOpenStorage } from './useOpenStorage';
 
@@ -28,7 +27,7 @@ const FONT_SOURCES = {
 void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash screen until the fonts and the storage are ready, then mounts the providers and the routes. */
-export function AppRoot(): ReactElement | null {
+function Startup(): ReactElement | null {
   const { colors } = useTheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const { state, retry } = useOpenStorage();
@@ -52,23 +51,28 @@ export function AppRoot(): ReactElement | null {
     );
   }
   return (
-    <KeyboardProvider>
-      <StatusBar style="light" />
-      <StorageContext value={state.storage}>
-        <SessionManagerProvider>
-          <SheetHost>
-            {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                fullScreenGestureEnabled: false,
-                contentStyle: { backgroundColor: colors.background },
-              }}
-            />
-          </SheetHost>
-          <ToastHost />
-        </SessionManagerProvider>
-      </StorageContext>
-    </KeyboardProvider>
+    <StorageContext value={state.storage}>
+      <SessionManagerProvider>
+        <SheetHost>
+          {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              fullScreenGestureEnabled: false,
+              contentStyle: { backgroundColor: colors.background },
+            }}
+          />
+        </SheetHost>
+        <ToastHost />
+      </SessionManagerProvider>
+    </StorageContext>
+  );
+}
+
+export function AppRoot(): ReactElement {
+  return (
+    <ScreenProviders>
+      <Startup />
+    </ScreenProviders>
   );
 }

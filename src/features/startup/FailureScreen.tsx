@@ -1,9 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -11,6 +9,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+
+import { ScreenProviders } from './ScreenProviders';
 
 interface FailureScreenProps {
   title: string;
@@ -20,35 +20,33 @@ interface FailureScreenProps {
   onRetry: () => void;
 }
 
-/** Replaces the whole app, so it mounts the providers that it needs. */
 export function FailureScreen({ title, message, error, isRetrying, onRetry }: FailureScreenProps): ReactElement {
   return (
-    <KeyboardProvider>
-      <StatusBar style="light" />
-      <Screen
-        header={<Header title="Device Service" />}
-        footer={<Button label="Retry" icon={RefreshCw} isLoading={isRetrying} onPress={onRetry} />}
-      >
-        <EmptyState icon={TriangleAlert} tone="danger" title={title} message={message} />
-        <Card>
-          <Text variant="captionStrong">Technical details</Text>
-          <Text selectable variant="caption" color="textSecondary">
-            {String(error)}
-          </Text>
-        </Card>
-      </Screen>
-    </KeyboardProvider>
+    <Screen
+      header={<Header title="Device Service" />}
+      footer={<Button label="Retry" icon={RefreshCw} isLoading={isRetrying} onPress={onRetry} />}
+    >
+      <EmptyState icon={TriangleAlert} tone="danger" title={title} message={message} />
+      <Card>
+        <Text variant="captionStrong">Technical details</Text>
+        <Text selectable variant="caption" color="textSecondary">
+          {String(error)}
+        </Text>
+      </Card>
+    </Screen>
   );
 }
 
 /** Displays an error thrown during rendering. The unmounted app has closed its session. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   return (
-    <FailureScreen
-      title="Something went wrong"
-      message="The app has disconnected. A running motor keeps running, and a scheduled start still happens. Your saved files are not affected."
-      error={error}
-      onRetry={() => void retry()}
-    />
+    <ScreenProviders>
+      <FailureScreen
+        title="Something went wrong"
+        message="The app has disconnected. A running motor keeps running, and a scheduled start still happens. Your saved files are not affected."
+        error={error}
+        onRetry={() => void retry()}
+      />
+    </ScreenProviders>
   );
 }
