@@ -2,6 +2,7 @@
 import { buildSync } from 'esbuild';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const CHART_DIRECTORY = path.join(__dirname, '../src/chart');
 
@@ -13,15 +14,22 @@ function createFontFace(weight: number): string {
   return `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/woff2;base64,${font}); }`;
 }
 
-// esbuild escapes "</script>" and non-ASCII characters, so the result is safe inside a script element.
 const { outputFiles } = buildSync({
   entryPoints: [path.join(CHART_DIRECTORY, 'page/main.ts')],
   bundle: true,
   minify: true,
   write: false,
   // Android's WebView can be years older than the system.
-  target: ['chrome80', 'safari15'],
+  target: ['chrome80', 'safari16.4'],
 });
+
+// The page is a string in the app's bytecode, where compression saves 260 kB. The WebView inflates it natively.
+const compressedScript = gzipSync(outputFiles.map(({ text }) => text).join(''), { level: 9 }).toString('base64');
+const loaderScript = `
+const bytes = Uint8Array.from(atob('${compressedScript}'), (character) => character.charCodeAt(0));
+new Response(new Blob([bytes]).stream().pipeThrough(new DecompressionStream('gzip')))
+  .text()
+  .then((text) => document.body.append(Object.assign(document.createElement('script'), { text })));`;
 
 const html = `<!doctype html>
 <html lang="en">
@@ -35,7 +43,7 @@ html, body { height: 100%; margin: 0; overflow: hidden; touch-action: none; }
 * { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; -webkit-tap-highlight-color: transparent; }
 </style>
 </head>
-<body><script>${outputFiles.map(({ text }) => text).join('')}</script></body>
+<body><script>${loaderScript}</script></body>
 </html>`;
 
 writeFileSync(
