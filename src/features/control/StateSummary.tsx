@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DeviceState } from '@/domain/status';
 import { describeExpectedStart } from '@/features/dashboard/describePendingStart';
 import { getStateAppearance } from '@/features/dashboard/DeviceStateBadge';
+import { useIsStartOverdue } from '@/features/dashboard/useIsStartOverdue';
 import { useSessionState } from '@/session/SessionContext';
 import type { PendingStart } from '@/session/sessionState';
 import { formatCountdown } from '@/ui/formatTime';
@@ -58,6 +59,7 @@ export function StateSummary(): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
   const remainingS = useSessionState((state) => state.status?.startCountdownS ?? 0);
   const pendingStart = useSessionState((state) => state.pendingStart);
+  const isStartOverdue = useIsStartOverdue();
   if (pendingStart !== null && remainingS > 0) return <Countdown pendingStart={pendingStart} remainingS={remainingS} />;
 
   return (
@@ -67,7 +69,7 @@ export function StateSummary(): ReactElement {
         <Text variant="title">{(deviceState && STATE_SENTENCES[deviceState]) ?? 'The state is unknown'}</Text>
         {pendingStart && (
           <Text variant="captionStrong" color="warning">
-            {describeExpectedStart(pendingStart)}
+            {describeExpectedStart(pendingStart, isStartOverdue)}
           </Text>
         )}
       </View>

@@ -18,6 +18,7 @@ import { SIZES, SPACING } from '@/ui/theme';
 import { describeExpectedStart, PENDING_START_LABELS } from './describePendingStart';
 import { DeviceStateBadge } from './DeviceStateBadge';
 import { LinkBadge } from './LinkBadge';
+import { useIsStartOverdue } from './useIsStartOverdue';
 
 function describeInstallation({ status, lastStatus }: SessionState): string {
   if (status !== null) return getEnumLabel(INSTALLATION_STATE_LABELS, status.installationState);
@@ -26,9 +27,9 @@ function describeInstallation({ status, lastStatus }: SessionState): string {
   return `Was ${lastState} at ${formatTimeWithSeconds(lastStatus.at)}`;
 }
 
-function describePendingStart({ status, pendingStart }: SessionState): string | null {
+function describePendingStart({ status, pendingStart }: SessionState, isOverdue: boolean): string | null {
   if (pendingStart === null) return null;
-  if (!status?.startCountdownS) return describeExpectedStart(pendingStart);
+  if (!status?.startCountdownS) return describeExpectedStart(pendingStart, isOverdue);
   return `${PENDING_START_LABELS[pendingStart.kind]} in ${formatCountdown(status.startCountdownS)}`;
 }
 
@@ -36,7 +37,8 @@ function describePendingStart({ status, pendingStart }: SessionState): string | 
 export function DeviceStatusRows({ showsLink }: { showsLink: boolean }): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
   const installationText = useSessionState(describeInstallation);
-  const pendingStartText = useSessionState(describePendingStart);
+  const isStartOverdue = useIsStartOverdue();
+  const pendingStartText = useSessionState((state) => describePendingStart(state, isStartOverdue));
   const alarms = useSessionState(useShallow((state) => state.status?.alarms ?? []));
   const areAlarmsUnreported = useSessionState((state) => state.status?.alarms === null);
 

@@ -18,11 +18,15 @@ import { Banner } from '@/ui/Banner';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 
 import { describeExpectedStart } from './describePendingStart';
+import { useIsStartOverdue } from './useIsStartOverdue';
 
 const SetWarningsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
 
-function getStartWarning({ pendingStart, isStartUnconfirmed }: SessionState): string | null {
-  if (pendingStart !== null) return `${describeExpectedStart(pendingStart)}. The motor will start after you leave.`;
+function getStartWarning({ pendingStart, isStartUnconfirmed }: SessionState, isOverdue: boolean): string | null {
+  if (pendingStart !== null) {
+    const hazard = isOverdue ? 'The motor may have started.' : 'The motor will start after you leave.';
+    return `${describeExpectedStart(pendingStart, isOverdue)}. ${hazard}`;
+  }
   return isStartUnconfirmed ? 'The last command is unconfirmed. The motor may start after you leave.' : null;
 }
 
@@ -41,7 +45,8 @@ function getStopWarning({ inFlightActions, unknownOutcome }: SessionState): stri
 export function LeaveGuard({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const deviceName = useSessionState((state) => state.info.name);
-  const startWarning = useSessionState(getStartWarning);
+  const isStartOverdue = useIsStartOverdue();
+  const startWarning = useSessionState((state) => getStartWarning(state, isStartOverdue));
   const stopWarning = useSessionState(getStopWarning);
   const [featureWarnings, setFeatureWarnings] = useState<string[]>([]);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);

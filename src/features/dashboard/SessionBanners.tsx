@@ -14,16 +14,18 @@ import { Banner } from '@/ui/Banner';
 import { formatTimeWithSeconds } from '@/ui/formatTime';
 import { SPACING } from '@/ui/theme';
 
+import { useIsStartOverdue } from './useIsStartOverdue';
+
 const RECONNECT_ADVICE: Partial<Record<LinkErrorCode, string>> = {
   bluetooth_off: 'Switch Bluetooth on.',
   permission_denied: 'Allow Bluetooth for this app in Settings.',
   different_device: 'A device with another serial number answered.',
 };
 
-function getHazardText({ lastStatus, pendingStart, isStartUnconfirmed }: SessionState): string {
+function getHazardText({ lastStatus, pendingStart, isStartUnconfirmed }: SessionState, isOverdue: boolean): string {
   if (lastStatus?.deviceState === 'running') return 'The motor may still be running.';
-  if (pendingStart !== null) return 'The motor will start without the link.';
-  return isStartUnconfirmed ? 'The motor may have started.' : 'The motor’s state is unknown.';
+  if (pendingStart !== null && !isOverdue) return 'The motor will start without the link.';
+  return isOverdue || isStartUnconfirmed ? 'The motor may have started.' : 'The motor’s state is unknown.';
 }
 
 function LinkBanner(): ReactElement {
@@ -31,7 +33,8 @@ function LinkBanner(): ReactElement {
   const link = useSessionState((state) => state.link);
   const reconnectAttempt = useSessionState((state) => state.reconnectAttempt);
   const linkErrorCode = useSessionState((state) => state.linkErrorCode);
-  const hazardText = useSessionState(getHazardText);
+  const isStartOverdue = useIsStartOverdue();
+  const hazardText = useSessionState((state) => getHazardText(state, isStartOverdue));
 
   if (link === 'disconnected') {
     const advice = (linkErrorCode && RECONNECT_ADVICE[linkErrorCode]) ?? 'Check that the device has power.';

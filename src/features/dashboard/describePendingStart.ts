@@ -7,9 +7,9 @@ export const PENDING_START_LABELS: Record<PendingStart['kind'], string> = {
   automatic_restart: 'Automatic restart',
 };
 
-/** Returns, for example, "Start expected at 09:41:07". */
-export function describeExpectedStart({ kind, expectedAtMs }: PendingStart): string {
+/** Returns, for example, "Start expected at 09:41:07", or "Start was due at 09:41:07" when `isOverdue`. */
+export function describeExpectedStart({ kind, expectedAtMs }: PendingStart, isOverdue: boolean): string {
   const label = PENDING_START_LABELS[kind];
   if (expectedAtMs === null) return `${label} scheduled`;
-  return `${label} expected at ${formatTimeWithSeconds(createTimestamp(expectedAtMs))}`;
+  return `${label} ${isOverdue ? 'was due' : 'expected'} at ${formatTimeWithSeconds(createTimestamp(expectedAtMs))}`;
 }

@@ -11,6 +11,7 @@ import { AppHeader } from '../dashboard/AppHeader';
 import { describeExpectedStart } from '../dashboard/describePendingStart';
 import { DeviceStateBadge } from '../dashboard/DeviceStateBadge';
 import { LinkBadge } from '../dashboard/LinkBadge';
+import { useIsStartOverdue } from '../dashboard/useIsStartOverdue';
 
 /** The width, at a font scale of 1, that holds a title, the longest state, the link and Stop. */
 const MIN_SINGLE_ROW_WIDTH = 560;
@@ -22,7 +23,10 @@ interface FullScreenHeaderProps {
 
 function SingleRowHeader(props: FullScreenHeaderProps): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
-  const startText = useSessionState(({ pendingStart }) => pendingStart && describeExpectedStart(pendingStart));
+  const isStartOverdue = useIsStartOverdue();
+  const startText = useSessionState(
+    ({ pendingStart }) => pendingStart && describeExpectedStart(pendingStart, isStartOverdue),
+  );
   return (
     <Header
       {...props}
