@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactElement } from 'react';
 
+import { getDeviceIdentity } from '@/domain/device';
 import { useSessionState } from '@/session/SessionContext';
 import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
 import { Text } from '@/ui/Text';
@@ -17,7 +19,7 @@ import { ReadingsView } from './ReadingsView';
 const STALE_REASON = 'There are no current readings to save.';
 
 export function ReadingsScreen(): ReactElement {
-  const { name, type, serial, firmware } = useSessionState((state) => state.info);
+  const info = useSessionState((state) => state.info);
   const status = useSessionState((state) => state.status);
   const lastStatus = useSessionState((state) => state.lastStatus);
   const ratedCurrentA = useRatedCurrentA();
@@ -25,7 +27,7 @@ export function ReadingsScreen(): ReactElement {
 
   function saveStatus(): void {
     if (status === null) return;
-    void saveFile({ kind: 'status', device: { name, type, serial, firmware }, status, ratedCurrentA });
+    void saveFile({ kind: 'status', device: getDeviceIdentity(info), status, ratedCurrentA });
   }
 
   return (
@@ -61,6 +63,7 @@ export function ReadingsScreen(): ReactElement {
           {STALE_REASON}
         </Text>
       )}
+      <Button label="Saved files" icon={Folder} variant="secondary" onPress={() => router.navigate('/files')} />
     </DeviceScreen>
   );
 }

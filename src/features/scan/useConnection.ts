@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { getDeviceIdentity } from '@/domain/device';
 import type { Session } from '@/session/session';
 import { useSessionManager } from '@/session/SessionManagerProvider';
 import type { KnownDevices } from '@/storage/knownDevices';
@@ -11,9 +12,9 @@ import { describeConnectionFailure } from './describeConnectionFailure';
 
 /** A storage failure is reported, and does not keep the user from the device. */
 function rememberDevice(knownDevices: KnownDevices, session: Session): void {
-  const { name, type, serial, firmware } = session.store.getState().info;
+  const identity = getDeviceIdentity(session.store.getState().info);
   try {
-    knownDevices.remember({ id: session.deviceId, name, type, serial, firmware, lastConnectedAt: Date.now() });
+    knownDevices.remember({ ...identity, id: session.deviceId, lastConnectedAt: Date.now() });
   } catch {
     showError('Not added to recent devices', 'The phone’s storage may be full.');
   }
