@@ -36,7 +36,7 @@ export interface Simulator {
   device: SimulatedDevice;
 }
 
-const DEFAULT_DEVICES: readonly DeviceOptions[] = [
+export const DEFAULT_DEVICES: readonly DeviceOptions[] = [
   { type: 'pump_controller' },
   { type: 'protection' },
   { type: 'current_controller' },

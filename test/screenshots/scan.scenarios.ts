@@ -7,12 +7,12 @@ test('scan: idle and nearby devices', async ({ page }) => {
 
   await runOnSimulator(page, ({ devices }) => devices[1].setPowered(false));
   await pressButton(page, 'Scan');
-  await page.getByText('Nearby · 2').waitFor();
+  await page.getByText('Nearby · 3').waitFor();
   await runOnSimulator(page, ({ devices }) => {
     Object.assign(devices[1].config, { name: 'Booster station 12, north basement, standby pump', rssiDbm: -99 });
     devices[1].setPowered(true);
   });
-  await page.getByText('Nearby · 3').waitFor();
+  await page.getByText('Nearby · 4').waitFor();
   await captureState(page, 'scan-nearby');
 });
 
