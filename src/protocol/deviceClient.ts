@@ -110,7 +110,7 @@ export class DeviceClient {
   }
 
   async getLogging(): Promise<LoggingConfig> {
-    return decodeLoggingConfig(await this.sendWithRetries({ command: COMMANDS.getLogging }));
+    return decodeLoggingConfig(await this.sendWithRetries(() => ({ command: COMMANDS.getLogging })));
   }
 
   async setLogging(parameters: LoggingParameters): Promise<void> {
@@ -129,10 +129,11 @@ export class DeviceClient {
   /** An `intervalMs` of 0 stops live samples. The device forgets the interval when the link drops. */
   async setLiveInterval(intervalMs: number): Promise<void> {
     this.liveIntervalMs = intervalMs;
-    await this.sendWithRetries({
+    // A retry sends the latest interval, because it can follow the request of a later call.
+    await this.sendWithRetries(() => ({
       command: COMMANDS.setLive,
-      payload: new PayloadWriter().writeU16(intervalMs).toBytes(),
-    });
+      payload: new PayloadWriter().writeU16(this.liveIntervalMs).toBytes(),
+    }));
   }
 
   async readSettings(options?: TransferOptions): Promise<SettingRecord[]> {
@@ -201,10 +202,10 @@ export class DeviceClient {
     await this.send(request);
   }
 
-  private async sendWithRetries(request: Request): Promise<Uint8Array> {
+  private async sendWithRetries(createRequest: () => Request): Promise<Uint8Array> {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await this.send(request);
+        return await this.send(createRequest());
       } catch (error) {
         if (attempt === MAX_READ_ATTEMPTS || !isDeviceError(error, 'no_response')) throw error;
       }

@@ -104,6 +104,29 @@ test('requests the stream again when it ends while the link is up', async () => 
   expect([countGaps(getLiveState()), getLiveState().isStale]).toEqual([1, false]);
 });
 
+test('keeps the stream when the response to an earlier stop of it is lost', async () => {
+  const { manager, faults, device } = await openCollector();
+  faults.loseNextResponse('setLive');
+  manager.setForeground(false);
+  await jest.advanceTimersByTimeAsync(300);
+
+  manager.setForeground(true);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(listRequestedIntervals(device).at(-1)).toBe(100);
+});
+
+test('is stale 3 s after the last sample, although the device confirms the stream later', async () => {
+  const { session, collector, getLiveState } = await openCollector();
+  jest.spyOn(session.client.liveSamples, 'emit').mockImplementation(() => {});
+  await jest.advanceTimersByTimeAsync(2000);
+
+  void collector.requestStream();
+  await jest.advanceTimersByTimeAsync(1100);
+
+  expect(getLiveState().isStale).toBe(true);
+});
+
 test('publishes a refusal', async () => {
   const { session, device } = await connectSession();
   const collector = new LiveCollector(session);

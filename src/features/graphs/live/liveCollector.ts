@@ -55,7 +55,8 @@ export class LiveCollector {
     this.store.setState({ error: null });
     try {
       await this.session.client.setLiveInterval(LIVE_INTERVAL_MS);
-      if (this.isStreamExpected) this.restartStaleTimer();
+      // Only a sample extends the time for which the graph is current.
+      if (this.isStreamExpected && this.store.getState().isStale) this.restartStaleTimer();
     } catch (error) {
       if (!(error instanceof DeviceError)) throw error;
       if (this.isStreamExpected) this.store.setState({ error });
