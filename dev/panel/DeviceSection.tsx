@@ -30,12 +30,21 @@ export function DeviceSection({ simulator, applyChange }: SectionProps): ReactEl
       <CardGroup>
         <ListRow title="Password" trailing={<Text variant="valueSmall">{device.config.password}</Text>} />
         <ListRow title="State" trailing={<Text color="textSecondary">{describeState(device)}</Text>} />
-        <ListRow
-          title="Trip overnight"
-          subtitle="Tripped by a lost phase at 02:14"
-          hasChevron
-          onPress={() => applyChange(() => device.tripOvernight())}
-        />
+        {device === simulator.link.connectedDevice ? (
+          <ListRow
+            title="Trip now"
+            subtitle="By a lost phase. Disconnect first for an overnight trip"
+            hasChevron
+            onPress={() => applyChange(() => device.tripNow())}
+          />
+        ) : (
+          <ListRow
+            title="Trip overnight"
+            subtitle="Tripped by a lost phase at 02:14"
+            hasChevron
+            onPress={() => applyChange(() => device.tripOvernight())}
+          />
+        )}
         <SwitchRow
           title="Device off"
           subtitle="The motor stops and the device goes silent"

@@ -138,6 +138,14 @@ export class Firmware {
     this.controller.restoreTrip('phase_loss');
   }
 
+  /** Trips at once, with the samples of last night's trip, and keeps the history. */
+  tripNow(): void {
+    const clockMs = this.timeMs + this.clockOffsetMs;
+    const trip = new History({ ...this.config, initialState: 'tripped' }, clockMs).trips.at(-1);
+    if (trip) this.storeTrip({ ...trip, id: ++this.latestTripId, atS: toUnixSeconds(clockMs) }, this.timeMs);
+    this.controller.restoreTrip('phase_loss');
+  }
+
   private recordTrip(cause: KnownTripCause, tripMs: number): void {
     this.latestTripId += 1;
     const trip = captureTrip({
@@ -149,8 +157,12 @@ export class Firmware {
       tripMs,
       sampleCount: this.config.tripSampleCount,
     });
+    this.storeTrip(trip, tripMs);
+  }
+
+  private storeTrip(trip: StoredTrip, tripMs: number): void {
     this.trips = [...this.trips, trip].slice(-MAX_TRIP_RECORD_COUNT);
-    this.logEvent({ kind: 'trip', cause, tripId: trip.id, values: getValuesAtTrip(trip) }, tripMs);
+    this.logEvent({ kind: 'trip', cause: trip.cause, tripId: trip.id, values: getValuesAtTrip(trip) }, tripMs);
   }
 
   private logEvent(detail: EventDetail, timeMs = this.timeMs): void {

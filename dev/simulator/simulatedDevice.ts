@@ -134,6 +134,11 @@ export class SimulatedDevice {
     this.firmware.advanceToNow().tripOvernight();
   }
 
+  /** Like `tripOvernight`, but dated now: a connected app has seen that the device was not tripped before. */
+  tripNow(): void {
+    this.firmware.advanceToNow().tripNow();
+  }
+
   /** Executes a command as another operator would, with no password. Throws when the device refuses it. */
   executeControl(action: ControlAction, delayS = 0): void {
     this.firmware.advanceToNow().executeControl(action, delayS);

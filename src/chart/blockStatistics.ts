@@ -41,16 +41,22 @@ function mergeInto(target: Statistics, source: Statistics): void {
   target.isOverRange ||= source.isOverRange;
 }
 
-/** Answers range queries on one channel. It caches the statistics of each block that a query covers whole. */
+/** Answers range queries on one channel. It caches the whole range, and each block that a query covers whole. */
 export class BlockStatistics {
   private readonly blocks: (Statistics | undefined)[];
+  private total: Statistics | undefined;
 
   constructor(readonly values: Float64Array) {
     this.blocks = Array.from({ length: Math.floor(values.length / BLOCK_SIZE) });
   }
 
   /** Returns the statistics of the samples from `startIndex` to `endIndex` (exclusive). */
-  getStatistics(startIndex = 0, endIndex = this.values.length): Statistics {
+  getStatistics(startIndex = 0, endIndex = this.values.length): Readonly<Statistics> {
+    if (endIndex - startIndex < this.values.length) return this.computeStatistics(startIndex, endIndex);
+    return (this.total ??= this.computeStatistics(startIndex, endIndex));
+  }
+
+  private computeStatistics(startIndex: number, endIndex: number): Statistics {
     const startBlock = Math.ceil(startIndex / BLOCK_SIZE);
     const endBlock = Math.floor(endIndex / BLOCK_SIZE);
     if (startBlock >= endBlock) return scanValues(this.values, startIndex, endIndex);
@@ -65,4 +71,14 @@ export class BlockStatistics {
     mergeInto(statistics, scanValues(this.values, endBlock * BLOCK_SIZE, endIndex));
     return statistics;
   }
+}
+
+/** A channel's values never change, so their statistics can last as long as they do. */
+const statisticsByValues = new WeakMap<Float64Array, BlockStatistics>();
+
+/** Returns the same instance for the same `values`, so that a channel is scanned once. */
+export function getBlockStatistics(values: Float64Array): BlockStatistics {
+  const statistics = statisticsByValues.get(values) ?? new BlockStatistics(values);
+  statisticsByValues.set(values, statistics);
+  return statistics;
 }

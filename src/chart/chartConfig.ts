@@ -18,9 +18,6 @@ export interface ChartContent {
    * and strictly ascending times. It may have lost its oldest samples, but no other sample may change. The page gets
    * only the samples after the last one sent, and shows the last 10 minutes. A new `timeOrigin` starts again.
    *
-   * For flat memory and no copying, keep the samples in a `SampleBuffer`, call `discardBefore` with `LIVE_WINDOW_S`,
-   * and build each `Recording` from `getSamples()`. Append an all-NaN sample where collection was interrupted.
-   *
    * Set `isStale` while no samples arrive, so that the last one is not presented as "Now".
    */
   live?: { isStale: boolean } | null;

@@ -4,7 +4,7 @@ import type { Recording } from '@/domain/recording';
 import { formatQuantity, OVER_RANGE_LABEL, UNIT_DECIMALS } from '@/ui/formatNumber';
 import type { ColorName } from '@/ui/theme';
 
-import { BlockStatistics, type Statistics } from './blockStatistics';
+import { getBlockStatistics, type BlockStatistics, type Statistics } from './blockStatistics';
 import type { ChartChannel } from './channelSelection';
 
 /** A channel that is on the chart. */
@@ -46,7 +46,7 @@ export function createChartSeries(recording: Recording, channels: readonly Chart
   const series: ChartSeries[] = [];
   for (const channel of channels) {
     const usedColors = series.filter(({ paneKey }) => paneKey === channel.paneKey).map(({ color }) => color);
-    const statistics = new BlockStatistics(channel.values);
+    const statistics = getBlockStatistics(channel.values);
     const decimalCount = selectDecimalCount(recording, channel.unit, statistics.getStatistics());
     series.push({ ...channel, color: selectColor(channel, usedColors), statistics, decimalCount });
   }

@@ -1,6 +1,9 @@
 /** The messages between the app and the chart page. Each travels as one JSON string. */
 import type { Timestamp } from '@/domain/timestamp';
 
+/** The longest span that a live chart shows while it follows the newest sample. */
+export const LIVE_WINDOW_S = 600;
+
 export type Range = readonly [min: number, max: number];
 
 /** Absolute ranges, so that a zoomed view does not drift as a live recording grows. */
@@ -12,7 +15,7 @@ export interface Zoom {
 
 /** What the user has changed by touch. */
 export interface ChartView {
-  /** Null shows everything; a live chart then follows the newest sample. */
+  /** Null shows everything, or the last `LIVE_WINDOW_S` of a live chart, which then follows the newest sample. */
   zoom: Zoom | null;
   /** At most two, in the recording's time. Each cursor sits on the nearest sample. */
   cursorTimesS: readonly number[];

@@ -5,8 +5,6 @@ import { sliceSamples, type SampleColumns } from './sampleBuffer';
 import { encodeSampleChunk, getChunkBytesPerSample } from './sampleChunk';
 import { findLowerBound } from './sampleIndex';
 
-export const LIVE_WINDOW_S = 600;
-
 /** Gives messages of 320 kB in base64. */
 const MAX_CHUNK_BYTES = 240_000;
 
@@ -53,7 +51,7 @@ export class SampleSender {
     }
 
     const { timesS } = recording;
-    const windowStartS = Math.max(timesS[0] ?? 0, isLive ? getLastTimeS(recording) - LIVE_WINDOW_S : -Infinity);
+    const windowStartS = timesS[0] ?? 0;
     let startIndex = findLowerBound(timesS, Math.max(windowStartS, this.lastSentTimeS));
     if (timesS[startIndex] === this.lastSentTimeS) startIndex += 1;
 

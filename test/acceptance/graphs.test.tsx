@@ -9,7 +9,7 @@ import { TRIPS_TABLE } from '@/protocol/tables';
 import { createCfg } from '../helpers/comtradeFixtures';
 import { createGraphContent } from '../helpers/fileSamples';
 import { createMotorRecording } from '../helpers/motorRecording';
-import { advanceTime, openTab, pressButton, renderConnectedApp, waitUntil } from '../helpers/renderApp';
+import { advanceTime, openTab, pressButton, renderConnectedApp, setAppState, waitUntil } from '../helpers/renderApp';
 import { renderFiles } from '../helpers/renderFiles';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
@@ -126,6 +126,18 @@ describe('pre-trip', () => {
 
     expect(screen.getByRole('heading', { name: 'Trip: jam' })).toBeVisible();
   });
+
+  test("opens the graph of the simulator's immediate trip", async () => {
+    const { device } = await renderTripList();
+    await openTab('Readings');
+    device.tripNow();
+    await advanceTime(2000);
+
+    await pressButton('Open trip graph');
+    await advanceTime(10_000);
+
+    expect(screen.getByText(/^Phase B was open/)).toBeVisible();
+  });
 });
 
 describe('live', () => {
@@ -163,6 +175,19 @@ describe('live', () => {
     expect(screen.getByLabelText('IA —')).toBeVisible();
   });
 
+  test('keeps the samples from before 30 minutes in the background', async () => {
+    const { chartHost } = await renderLiveGraph();
+    await setAppState('background');
+    await advanceTime(1_800_000);
+
+    await setAppState('active');
+    await advanceTime(3000);
+    await pressButton('Show all');
+
+    expect(chartHost.getLastMessage('appendSamples').windowStartS).toBe(0);
+    expect(chartHost.getLastMessage('setView').view.zoom.timeRangeS).toEqual([0, expect.closeTo(1805, -1)]);
+  });
+
   test('offers Stop in full screen', async () => {
     await renderLiveGraph();
     await pressButton('Full screen');
@@ -177,7 +202,7 @@ describe('live', () => {
     const hidden = { includeHiddenElements: true };
 
     await pressButton('Save');
-    for (const text of [/Serial 240117$/, /^10 Jan 2027, 09:41:\d\d to 09:41:\d\d UTC/, 'IA (A)']) {
+    for (const text of [/Serial 240117$/, /^From 10 Jan 2027, 09:41:\d\d UTC\S*\sto 10 Jan 2027, 09:41/, 'IA (A)']) {
       expect(screen.getByText(text, hidden)).toBeOnTheScreen();
     }
     fireEvent(screen.getByTestId('graph-picture-image', hidden), 'load');

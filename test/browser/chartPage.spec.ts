@@ -169,6 +169,12 @@ test.describe('live', () => {
     expect(getPanes(chart)[0].timeRangeS).toEqual([50, 200]);
   });
 
+  test('shows the last 10 minutes of a longer recording', async ({ chart }) => {
+    await chart.show({ recording: sliceRecording(RECORDING, 0, 7001), live: LIVE });
+
+    await expect.poll(() => getPanes(chart)[0].timeRangeS).toEqual([100, 700]);
+  });
+
   test('holds every axis still after a pinch', async ({ chart }) => {
     await pinchHorizontally(chart);
     const zoomedPanes = getPanes(chart);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createAnalysis } from '../../src/features/graphs/analysis';
 import { renderReport } from '../../src/features/reports/document/renderReport';
 import { createReportGraph } from '../../src/features/reports/reportGraph';
 import { LOG_CONTENT } from '../helpers/fileContents';
@@ -80,7 +81,10 @@ test('long text, markup, 5 000 events and 600 000 samples print as text and with
     site: 'W'.repeat(200),
     notes,
     log: { kind: 'log', device, events: createEvents(5000), filters: null },
-    graphs: [createReportGraph(createPhaseLossRecording(), MARKUP), createReportGraph(recording, fileName)],
+    graphs: [
+      createReportGraph(createAnalysis(createPhaseLossRecording()), MARKUP),
+      createReportGraph(createAnalysis(recording), fileName),
+    ],
     sources: [{ fileName, usage: MARKUP }],
   });
 

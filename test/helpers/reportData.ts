@@ -1,5 +1,6 @@
 import type { LogEvent } from '@/domain/logEvent';
 import type { Recording } from '@/domain/recording';
+import { createAnalysis } from '@/features/graphs/analysis';
 import type { ReportData } from '@/features/reports/reportData';
 import { createReportGraph } from '@/features/reports/reportGraph';
 
@@ -38,7 +39,7 @@ export function createReportData(overrides: Partial<ReportData> = {}): ReportDat
     status: STATUS_CONTENT,
     settings: SETTINGS_CONTENT,
     log: { kind: 'log', device, events: LOG_CONTENT.events, filters: null },
-    graphs: [createReportGraph(createPhaseLossRecording(), null)],
+    graphs: [createReportGraph(createAnalysis(createPhaseLossRecording()), null)],
     sources: null,
     ...overrides,
   };

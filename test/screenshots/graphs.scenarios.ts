@@ -3,9 +3,12 @@ import { writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
-import { createGraphContent, CRUSHER, serializeSamples } from '../helpers/fileSamples';
+import { createCfg } from '../helpers/comtradeFixtures';
+import { createGraphContent, CRUSHER } from '../helpers/fileSamples';
 import { createMotorRecording } from '../helpers/motorRecording';
+import { createPhaseLossRecording } from '../helpers/reportData';
 import { captureFrozenState, captureState } from './capture';
+import { importSamples } from './importSamples';
 
 async function waitForChart(page: Page) {
   await page.locator('[role=img][aria-busy=false]').waitFor({ timeout: 60_000 });
@@ -20,14 +23,42 @@ async function openLiveGraph(page: Page) {
   await page.getByRole('radio', { name: 'Live' }).click();
 }
 
-function createWaveformRecording() {
-  const timesS = Float64Array.from({ length: 800 }, (_, index) => index / 2000);
-  const channels = ['IA', 'IB', 'IC', 'UA', 'UB', 'UC'].map((name, index) => ({
-    name,
-    unit: index < 3 ? 'A' : 'V',
-    values: timesS.map((timeS) => (index < 3 ? 17 : 325) * Math.sin(2 * Math.PI * (50 * timeS - index / 3))),
-  }));
-  return { ...createMotorRecording(0), timesS, channels, waveformFrequencyHz: 50 };
+/** Returns the .cfg and .dat texts of 0.4 s at 2 kHz, in which phase B opens halfway. */
+function createComtradeFiles(baseName: string) {
+  const names = ['IA', 'IB', 'IC', 'UA', 'UB', 'UC'];
+  const analog = names.map(
+    (name, index) => `${index + 1},${name},${name[1]},,${index < 3 ? 'A' : 'V'},0.1,0,0,-32767,32767,1,1,P`,
+  );
+  const rows = Array.from({ length: 800 }, (_, rowIndex) => {
+    const amplitudes = [...(rowIndex < 400 ? [170, 170, 170] : [295, 0, 295]), 3250, 3250, 3250];
+    const values = amplitudes.map(
+      (amplitude, index) => amplitude * Math.sin(2 * Math.PI * (rowIndex / 40 - index / 3)),
+    );
+    return [rowIndex + 1, 500 * rowIndex, ...values.map(Math.round)].join(',');
+  });
+  return {
+    [`${baseName}.cfg`]: createCfg({ analog, rates: ['2000,800'], trigger: '03/02/2024,10:20:30.200000' }),
+    [`${baseName}.dat`]: rows.join('\r\n'),
+  };
+}
+
+async function importFiles(page: Page, samplesByFileName) {
+  await openApp(page);
+  await pressButton(page, 'Saved files');
+  await importSamples(page, samplesByFileName);
+  await getButton(page, 'Done').click({ timeout: 60_000 });
+}
+
+/** Stops the page's timers once `text` is shown, so that a task that yields stays at that step. */
+async function holdTimersAt(page: Page, text: string) {
+  await page.evaluate((expectedText) => {
+    const { setTimeout } = window;
+    let nowMs = performance.now();
+    // Every checkpoint is then due.
+    performance.now = () => (nowMs += 50);
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === 0 && document.body.textContent.includes(expectedText) ? 0 : setTimeout(callback, delayMs, ...args);
+  }, text);
 }
 
 test('graphs: a trip', async ({ page }) => {
@@ -50,6 +81,11 @@ test('graphs: a trip', async ({ page }) => {
     .click();
   await waitForChart(page);
   await captureState(page, 'graphs-trip');
+  await pressButton(page, 'Show fault');
+  await captureState(page, 'graphs-trip-fault');
+  await getButton(page, /What to check$/).click();
+  await captureState(page, 'graphs-what-to-check');
+  await pressButton(page, 'Close');
 
   await page.setViewportSize({ width: 844, height: 390 });
   await getButton(page, 'Full screen').waitFor({ state: 'detached' });
@@ -88,6 +124,20 @@ test('graphs: a download, and its failures', async ({ page }) => {
   await runOnSimulator(page, ({ device }) => device.setInRange(false));
   await page.getByText('Download paused').waitFor();
   await captureFrozenState(page, 'graphs-trip-paused');
+});
+
+test('graphs: a loading and an empty trip list', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  await connectToDevice(page);
+  await runOnSimulator(page, ({ device }) => void (device.firmware.trips = []));
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+  await openTab(page, 'Graphs');
+  await captureState(page, 'graphs-trip-list-loading');
+  await page.clock.resume();
+
+  await page.getByText('No trip graphs').waitFor();
+  await captureState(page, 'graphs-trip-list-empty');
 });
 
 test('graphs: no record of the current trip', async ({ page }) => {
@@ -140,24 +190,44 @@ test('graphs: live', async ({ page }) => {
 
 test('graphs: the file viewer', async ({ page }) => {
   const timeOrigin = { epochMs: Date.UTC(2027, 0, 4, 13, 58), utcOffsetMin: 0 };
-  const files = await serializeSamples({
+  await importFiles(page, {
     'Trial run.csv': createGraphContent({ ...createMotorRecording(600), device: CRUSHER, timeOrigin }),
-    'Feeder relay.csv': createGraphContent(createWaveformRecording()),
+    'Night trip.csv': createGraphContent({ ...createPhaseLossRecording(), trip: { timeS: 13, cause: 'overload' } }),
   });
-  await openApp(page);
-  await pressButton(page, 'Saved files');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Import')]);
-  await chooser.setFiles(
-    files.map(({ fileName, bytes }) => ({ name: fileName, mimeType: 'text/csv', buffer: Buffer.from(bytes) })),
-  );
-  await pressButton(page, 'Done');
 
   await pressButton(page, 'Trial run');
   await waitForChart(page);
   await captureState(page, 'graphs-viewer');
+  await pressButton(page, 'Choose channels');
+  await captureState(page, 'graphs-channels');
+  await pressButton(page, 'Done');
+  await page.getByRole('switch', { name: 'Second cursor' }).click();
+  await captureState(page, 'graphs-two-cursors');
   await pressButton(page, 'Back');
 
+  await pressButton(page, 'Night trip');
+  await waitForChart(page);
+  await captureState(page, 'graphs-viewer-other-cause');
+});
+
+test('graphs: a COMTRADE waveform, and its export', async ({ page }) => {
+  await importFiles(page, createComtradeFiles('Feeder relay'));
   await pressButton(page, 'Feeder relay');
   await waitForChart(page);
   await captureState(page, 'graphs-viewer-waveform');
+  await page.getByRole('radio', { name: 'RMS' }).click();
+  await captureState(page, 'graphs-viewer-rms');
+
+  await holdTimersAt(page, 'Exporting COMTRADE');
+  await pressButton(page, 'Export COMTRADE');
+  await page.getByText('Exporting COMTRADE').waitFor();
+  await captureState(page, 'graphs-exporting');
+});
+
+test('graphs: checking a long recording', async ({ page }) => {
+  await importFiles(page, { 'Week.csv': createGraphContent(createMotorRecording(31_000)) });
+  await holdTimersAt(page, 'Checking the graph');
+  await pressButton(page, 'Week');
+  await page.getByText('Checking the graph').waitFor({ timeout: 60_000 });
+  await captureState(page, 'graphs-checking');
 });

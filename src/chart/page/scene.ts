@@ -1,5 +1,5 @@
 import type { BlockStatistics } from '../blockStatistics';
-import type { ChartConfig, Pane, PaneFrame, Range, Zoom } from '../messages';
+import { LIVE_WINDOW_S, type ChartConfig, type Pane, type PaneFrame, type Range, type Zoom } from '../messages';
 import { clampToRange, getSpan } from './scale';
 import { createValueTicks } from './ticks';
 
@@ -21,6 +21,8 @@ export interface Scene {
   config: ChartConfig;
   data: PageData;
   fullTimeRangeS: Range;
+  /** The range with no zoom. It is shorter than `fullTimeRangeS` when a live recording spans a long gap. */
+  defaultTimeRangeS: Range;
   panes: ScenePane[];
 }
 
@@ -88,6 +90,8 @@ function computePlotLeft(fullValueRanges: readonly Range[], fontScale: number): 
 export function createScene(config: ChartConfig, data: PageData, zoom: Zoom | null, size: Size): Scene {
   const { fontScale } = config;
   const fullTimeRangeS = computeFullTimeRange(config, data.timesS);
+  const [startS, endS] = fullTimeRangeS;
+  const defaultTimeRangeS: Range = config.live ? [Math.max(startS, endS - LIVE_WINDOW_S), endS] : fullTimeRangeS;
   const measuredPanes = config.panes.map((pane) => measurePane(pane, data));
   const left = computePlotLeft(
     measuredPanes.map(({ fullValueRange }) => fullValueRange),
@@ -102,7 +106,7 @@ export function createScene(config: ChartConfig, data: PageData, zoom: Zoom | nu
     const { key } = measuredPane.pane;
     const frame: PaneFrame = {
       key,
-      timeRangeS: zoom?.timeRangeS ?? fullTimeRangeS,
+      timeRangeS: zoom?.timeRangeS ?? defaultTimeRangeS,
       valueRange: zoom?.valueRanges[key] ?? measuredPane.fullValueRange,
       left,
       top: Math.round(bottom + titleHeight),
@@ -112,7 +116,7 @@ export function createScene(config: ChartConfig, data: PageData, zoom: Zoom | nu
     bottom = frame.top + frame.height;
     return { ...measuredPane, frame };
   });
-  return { config, data, fullTimeRangeS, panes };
+  return { config, data, fullTimeRangeS, defaultTimeRangeS, panes };
 }
 
 /** Returns the narrowest time span: four mean sample intervals, and at most 2 s, so that gaps do not limit the zoom. */

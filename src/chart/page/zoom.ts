@@ -63,7 +63,7 @@ function findPane({ panes }: Scene, y: number): ScenePane | undefined {
 
 /**
  * Returns the zoom after one or two `fingers` moved over `scene`, the drawing at the start of the gesture. The time
- * axis moves in every pane, and the value axis in the pane between the fingers. Returns null when everything is in view.
+ * axis moves in every pane, and the value axis in the pane between the fingers. Returns null for the default view.
  */
 export function computeZoom(scene: Scene, fingers: readonly Finger[]): Zoom | null {
   const startPoints = fingers.map(({ start }) => start);
@@ -89,8 +89,8 @@ export function computeZoom(scene: Scene, fingers: readonly Finger[]): Zoom | nu
     [frame.key]: moveRange(frame.valueRange, valueMovement, fullValueRange, minValueSpan),
   };
 
-  const isFullView =
-    isSameRange(timeRangeS, scene.fullTimeRangeS) &&
+  const isDefaultView =
+    isSameRange(timeRangeS, scene.defaultTimeRangeS) &&
     scene.panes.every((pane) => isSameRange(valueRanges[pane.frame.key], pane.fullValueRange));
-  return isFullView ? null : { timeRangeS, valueRanges };
+  return isDefaultView ? null : { timeRangeS, valueRanges };
 }

@@ -31,10 +31,11 @@ export function AnalyzedRecordingView({ recording, name, action, below }: Analyz
     );
   }
 
-  const { finding } = analysis;
+  const { finding, rmsRecording } = analysis;
   return (
     <RecordingView
       recording={recording}
+      rmsRecording={rmsRecording}
       shadedInterval={finding?.interval}
       above={finding && <FindingCard finding={finding} deviceCause={recording.trip?.cause ?? null} />}
       below={

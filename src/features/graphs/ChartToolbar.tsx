@@ -3,19 +3,30 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Scan from 'lucide-react-native/icons/scan';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { ChartView } from '@/chart/messages';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createStyles, OPACITY, RADII, SIZES, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 import type { CursorHeading } from './cursorReadout';
+import type { ZoomAction } from './zoomAction';
 
 // Widths at a font scale of 1.
 const MIN_WIDTH_WITH_BUTTON_TEXT = 320;
 const MIN_TITLE_WIDTH = 104;
+
+const ZOOM_BUTTONS: Record<ZoomAction['kind'], { icon: LucideIcon; label: string }> = {
+  reset: { icon: Scan, label: 'Reset zoom' },
+  now: { icon: ArrowRightToLine, label: 'Now' },
+  show_fault: { icon: ZoomIn, label: 'Show fault' },
+  show_all: { icon: ZoomOut, label: 'Show all' },
+};
 
 interface ToolButtonProps {
   icon: LucideIcon;
@@ -67,22 +78,20 @@ interface ChartToolbarProps {
   heading: CursorHeading;
   hasSecondCursor: boolean;
   onToggleSecondCursor: () => void;
-  /** A live chart returns to "Now" where another resets its zoom. */
-  isLive: boolean;
-  canReset: boolean;
-  onReset: () => void;
+  zoomAction: ZoomAction;
+  onViewChange: (view: ChartView) => void;
   /** Null in full screen, which its header leaves. */
   onEnterFullScreen: (() => void) | null;
 }
 
 export function ChartToolbar(props: ChartToolbarProps): ReactElement {
-  const { heading, hasSecondCursor, onToggleSecondCursor, isLive, canReset, onReset, onEnterFullScreen } = props;
+  const { heading, hasSecondCursor, onToggleSecondCursor, zoomAction, onViewChange, onEnterFullScreen } = props;
+  const { nextView } = zoomAction;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const buttonCount = onEnterFullScreen ? 3 : 2;
   const isStacked = width - buttonCount * SIZES.touchTarget < MIN_TITLE_WIDTH * fontScale;
-  const idleReason = isLive ? 'The chart already follows the newest values' : 'The chart is not zoomed';
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={isStacked ? styles.stack : styles.row}>
@@ -91,12 +100,11 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
         </Text>
         <View style={[styles.row, !isStacked && styles.trailingButtons]}>
           <ToolButton
-            icon={isLive ? ArrowRightToLine : Scan}
-            label={isLive ? 'Now' : 'Reset zoom'}
+            {...ZOOM_BUTTONS[zoomAction.kind]}
             showsLabel={width / fontScale >= MIN_WIDTH_WITH_BUTTON_TEXT}
-            isHighlighted={canReset}
-            disabledReason={canReset ? undefined : idleReason}
-            onPress={onReset}
+            isHighlighted={nextView !== null}
+            disabledReason={nextView ? undefined : 'The chart is not zoomed'}
+            onPress={() => nextView && onViewChange(nextView)}
           />
           <ToolButton
             icon={RulerDimensionLine}

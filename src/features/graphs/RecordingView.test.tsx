@@ -7,6 +7,7 @@ import { Dimensions } from 'react-native';
 
 import { decodeSampleChunk } from '@/chart/sampleChunk';
 import { OVER_RANGE } from '@/domain/measurement';
+import { convertToRms } from '@/domain/rms';
 import { ServicesProvider } from '@/services/ServicesProvider';
 import { Header } from '@/ui/Header';
 import { SheetHost } from '@/ui/SheetHost';
@@ -129,6 +130,34 @@ describe('messages', () => {
   });
 });
 
+describe('Show fault', () => {
+  test.each([
+    ['with a margin on each side', { startS: 2, endS: 2.75 }, [1.25, 3.5]],
+    ['within the recording', { startS: 3, endS: 4 }, [2, 4]],
+  ])('zooms to the interval of the finding, %s', async (_title, shadedInterval, timeRangeS) => {
+    const { host } = await renderView({ shadedInterval });
+
+    await pressButton('Show fault');
+
+    expect(host.getLastMessage('setView').view.zoom).toEqual({ timeRangeS, valueRanges: {} });
+  });
+
+  test('is undone by Reset zoom', async () => {
+    const { host } = await renderView({ shadedInterval: { startS: 3, endS: 4 } });
+    await pressButton('Show fault');
+
+    await pressButton('Reset zoom');
+
+    expect(host.getLastMessage('setView').view.zoom).toBeNull();
+  });
+
+  test('is not offered for a fault that fills the recording', async () => {
+    await renderView({ shadedInterval: { startS: 0, endS: 4 } });
+
+    expect(screen.queryByRole('button', { name: 'Show fault' })).toBeNull();
+  });
+});
+
 describe('process death', () => {
   test('restores the zoom and the samples in a new page', async () => {
     const { host, changeView } = await renderView();
@@ -247,9 +276,9 @@ describe('channels', () => {
   test('switches a waveform to its RMS', async () => {
     const timesS = Float64Array.from({ length: 100 }, (_, index) => index / 1000);
     const values = timesS.map((timeS) => 10 * Math.SQRT2 * Math.sin(2 * Math.PI * 50 * timeS));
-    await renderView({
-      recording: createRecording({ timesS, channels: [{ name: 'IA', unit: 'A', values }], waveformFrequencyHz: 50 }),
-    });
+    const channels = [{ name: 'IA', unit: 'A', values }];
+    const recording = createRecording({ timesS, channels, waveformFrequencyHz: 50 });
+    await renderView({ recording, rmsRecording: convertToRms(recording) });
 
     await pressControl('radio', 'RMS');
 
@@ -279,13 +308,22 @@ describe('live', () => {
     expect(screen.getByLabelText('UA —')).toBeOnTheScreen();
   });
 
-  test('Now releases the zoom and the cursor', async () => {
+  test('Reset zoom releases the zoom and the cursor', async () => {
     const { host, changeView } = await renderView({ recording: createRecording(), live: LIVE });
     await changeView(ZOOMED_VIEW);
 
-    await pressButton('Now');
+    await pressButton('Reset zoom');
 
     expect(host.getLastMessage('setView').view).toEqual({ zoom: null, cursorTimesS: [] });
+  });
+
+  test('Now releases the cursor of a chart that is not zoomed', async () => {
+    const { placeCursors } = await renderView({ recording: createRecording(), live: LIVE });
+    await placeCursors(1);
+
+    await pressButton('Now');
+
+    expect(screen.getByText('Latest values')).toBeOnTheScreen();
   });
 
   test('says that it waits for the first sample', async () => {

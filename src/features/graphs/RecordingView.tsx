@@ -9,7 +9,6 @@ import type { ChartImage, ChartView } from '@/chart/messages';
 import { findCursorIndexes } from '@/chart/sampleIndex';
 import { selectTimeAxis } from '@/chart/timeAxis';
 import type { Recording } from '@/domain/recording';
-import { convertToRms } from '@/domain/rms';
 import { markWaveformGaps } from '@/domain/waveformGaps';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
@@ -22,6 +21,7 @@ import { FullScreenLayout } from './FullScreenLayout';
 import { InlineLayout } from './InlineLayout';
 import { RangeReadout, SampleReadout } from './Readouts';
 import { useFullScreen } from './useFullScreen';
+import { selectZoomAction } from './zoomAction';
 
 export interface RecordingImage extends ChartImage {
   legend: { name: string; unit: string; color: ColorName }[];
@@ -34,6 +34,8 @@ export interface RecordingViewHandle {
 
 interface RecordingViewProps extends Omit<ChartContent, 'series'> {
   ref?: Ref<RecordingViewHandle>;
+  /** The per-cycle RMS of a waveform `recording`. It adds the choice between the two. */
+  rmsRecording?: Recording;
   /** Content above the channel chips, such as a finding card. */
   above?: ReactNode;
   /** Content below the chart, such as the actions. */
@@ -65,7 +67,8 @@ function getEmptyMessage(source: Recording, shown: Recording, seriesCount: numbe
  * `isScrollable={false}`. It keeps the selection, zoom and cursors, so give it a new `key` for another recording.
  */
 export function RecordingView(props: RecordingViewProps): ReactElement {
-  const { ref, recording: source, shadedInterval = null, live = null, above, below, renderFullScreenHeader } = props;
+  const { ref, recording: source, rmsRecording = source, shadedInterval = null, live = null } = props;
+  const { above, below, renderFullScreenHeader } = props;
   const isLive = live !== null;
   const chartRef = useRef<ChartHandle>(null);
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
@@ -76,10 +79,8 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
     cursorTimesS: isLive ? [] : [selectInitialCursorTime(source, shadedInterval)],
   }));
 
-  const recording = useMemo(
-    () => (signal === 'rms' ? convertToRms(source) : markWaveformGaps(source)),
-    [source, signal],
-  );
+  const waveformRecording = useMemo(() => markWaveformGaps(source), [source]);
+  const recording = signal === 'rms' ? rmsRecording : waveformRecording;
   const channels = useMemo(() => classifyChannels(recording.channels), [recording]);
   const selectedIndexes = useMemo(() => chosenIndexes ?? selectDefaultChannels(channels), [chosenIndexes, channels]);
   const series = useMemo(
@@ -102,7 +103,7 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
 
   const selectors = (
     <>
-      {source.waveformFrequencyHz !== null && (
+      {rmsRecording !== source && (
         <SegmentedControl
           label="Signal"
           options={SIGNAL_OPTIONS}
@@ -141,9 +142,8 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
         heading={heading ?? { title: idleTitle, caption: null }}
         hasSecondCursor={secondIndex !== undefined}
         onToggleSecondCursor={() => setView(toggleSecondCursor(timesS, view))}
-        isLive={isLive}
-        canReset={view.zoom !== null || (isLive && firstIndex !== undefined)}
-        onReset={() => setView({ zoom: null, cursorTimesS: isLive ? [] : view.cursorTimesS })}
+        zoomAction={selectZoomAction({ recording, shadedInterval, live }, view)}
+        onViewChange={setView}
         onEnterFullScreen={isFullScreen ? null : enterFullScreen}
       />
       {firstIndex !== undefined && secondIndex !== undefined ? (

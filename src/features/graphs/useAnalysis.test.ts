@@ -11,11 +11,11 @@ test('analyzes a trip in the first render', () => {
   expect(result.current.finding.cause).toBe('none');
 });
 
-test('analyzes a long recording in a later task', () => {
+test('analyzes a long recording after the first render', async () => {
   const { result } = renderHook(useAnalysis, { initialProps: createMotorRecording(60_001) });
   expect(result.current).toBeNull();
 
-  act(() => jest.runOnlyPendingTimers());
+  await act(() => jest.runAllTimersAsync());
 
   expect(result.current.finding.cause).toBe('none');
 });

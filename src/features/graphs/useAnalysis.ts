@@ -1,23 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { analyzeRecording } from '@/domain/findings/analyzeRecording';
-import type { Finding } from '@/domain/findings/finding';
 import type { Recording } from '@/domain/recording';
+import { CancelledError } from '@/formats/parseProgress';
 
-/** A longer recording takes over 100 ms to analyze, and about as long to prepare for the chart. */
-const MAX_SYNCHRONOUS_SAMPLE_COUNT = 60_000;
+import { createAnalysis, createAnalysisAsync, type Analysis } from './analysis';
 
-interface Analysis {
-  recording: Recording;
-  /** Null when the recording has no three phase currents. */
-  finding: Finding | null;
-}
+/** A longer recording takes over 100 ms to analyze and to prepare for the chart. */
+const MAX_SYNCHRONOUS_SAMPLE_COUNT = 30_000;
 
-function createAnalysis(recording: Recording): Analysis {
-  return { recording, finding: analyzeRecording(recording) };
-}
-
-/** Returns null while a long recording waits for its analysis, which runs in a task of its own. */
+/** Returns null while a long recording is analyzed. */
 export function useAnalysis(recording: Recording): Analysis | null {
   const isLong = recording.timesS.length > MAX_SYNCHRONOUS_SAMPLE_COUNT;
   const immediateAnalysis = useMemo(() => (isLong ? null : createAnalysis(recording)), [isLong, recording]);
@@ -25,8 +16,11 @@ export function useAnalysis(recording: Recording): Analysis | null {
 
   useEffect(() => {
     if (!isLong) return;
-    const timer = setTimeout(() => setDeferredAnalysis(createAnalysis(recording)));
-    return () => clearTimeout(timer);
+    const controller = new AbortController();
+    createAnalysisAsync(recording, controller.signal).then(setDeferredAnalysis, (error: unknown) => {
+      if (!(error instanceof CancelledError)) throw error;
+    });
+    return () => controller.abort();
   }, [isLong, recording]);
 
   return deferredAnalysis?.recording === recording ? deferredAnalysis : immediateAnalysis;

@@ -2,14 +2,13 @@ import { addGroup, classifyChannels, getSelectedChannels, selectDefaultChannels 
 import { getMarkerLabel } from '@/chart/chartConfig';
 import { createChartSeries } from '@/chart/chartSeries';
 import { getEnumLabel } from '@/domain/enumValue';
-import { analyzeRecording } from '@/domain/findings/analyzeRecording';
 import type { Recording } from '@/domain/recording';
-import { convertToRms } from '@/domain/rms';
 import type { Timestamp } from '@/domain/timestamp';
 import { TRIP_CAUSE_LABELS } from '@/domain/tripCause';
 import { formatCount, formatNumber } from '@/ui/formatNumber';
 
 import { getContentTime } from '../files/contentMetadata';
+import type { Analysis } from '../graphs/analysis';
 import { describeFinding, type FindingDescription } from '../graphs/finding/describeFinding';
 import { createReportChart, type ReportChart } from './reportChart';
 
@@ -34,11 +33,10 @@ function getGraphTitle(recording: Recording): string {
   return `Trip: ${getEnumLabel(TRIP_CAUSE_LABELS, trip.cause).toLowerCase()}`;
 }
 
-export function createReportGraph(source: Recording, fileName: string | null): ReportGraph {
-  const rmsRecording = convertToRms(source);
+export function createReportGraph(analysis: Analysis, fileName: string | null): ReportGraph {
+  const { recording: source, rmsRecording, finding } = analysis;
   // A waveform shorter than one cycle has no RMS value.
   const recording = rmsRecording.timesS.length > 0 ? rmsRecording : source;
-  const finding = analyzeRecording(rmsRecording);
   const channels = classifyChannels(recording.channels);
   const shownChannels = getSelectedChannels(channels, addGroup(channels, selectDefaultChannels(channels), 'powers'));
   const series = createChartSeries(recording, shownChannels);

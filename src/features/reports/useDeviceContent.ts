@@ -6,6 +6,7 @@ import type { TripHeader } from '@/domain/tripRecord';
 import { CancelledError, createCheckpoint } from '@/formats/parseProgress';
 import { useSession } from '@/session/SessionContext';
 
+import { createAnalysis } from '../graphs/analysis';
 import type { DeviceTrips } from '../graphs/trips/deviceTrips';
 import { useDeviceTrips } from '../graphs/trips/TripsProvider';
 import { useEventLog } from '../logs/EventLogProvider';
@@ -52,7 +53,7 @@ async function readGraphs(
       signal,
       onProgress: ({ receivedCount }) => onProgress({ receivedCount: finishedCount + receivedCount, totalCount }),
     });
-    graphs.push(createReportGraph(recording, null));
+    graphs.push(createReportGraph(createAnalysis(recording), null));
     finishedCount += header.sampleCount;
     await checkpoint(finishedCount / totalCount);
   }

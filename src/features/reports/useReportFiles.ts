@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { parseFile } from '@/formats/parseFile';
-import { createCheckpoint, type ParseOptions } from '@/formats/parseProgress';
+import type { ParseOptions } from '@/formats/parseProgress';
 import type { SavedFiles } from '@/storage/savedFiles';
 import type { SavedFile } from '@/storage/schema';
 
 import { describeFileError } from '../files/describeFileError';
+import { createAnalysisAsync } from '../graphs/analysis';
 import { useStorage } from '../startup/StorageContext';
 import type { ReportFile } from './reportFiles';
 import { createReportGraph } from './reportGraph';
@@ -20,11 +21,9 @@ async function loadContent(
 ): Promise<ReportFile['content']> {
   if (file.kind === 'report') return { kind: 'unusable', reason: 'A report cannot include another report.' };
   try {
-    const checkpoint = createCheckpoint(options);
     const { content, warnings } = await parseFile(await savedFiles.read(file), options);
-    await checkpoint(1);
     if (content.kind !== 'graph') return content;
-    const graph = createReportGraph(content.recording, file.name);
+    const graph = createReportGraph(await createAnalysisAsync(content.recording, options.signal), file.name);
     const remarks = [...graph.remarks, ...warnings];
     return { kind: 'graph', device: content.recording.device, graph: { ...graph, remarks } };
   } catch (error) {

@@ -5,19 +5,19 @@ import { getTimestampAt } from '@/chart/timeAxis';
 import { DEVICE_TYPE_LABELS } from '@/domain/device';
 import { getEnumLabel } from '@/domain/enumValue';
 import type { Recording } from '@/domain/recording';
-import { formatDateTime, formatTimeWithSeconds, formatUtcOffset } from '@/ui/formatTime';
+import { formatDateTimeWithOffset } from '@/ui/formatTime';
 import { Text } from '@/ui/Text';
 import { createStyles, RADII, SPACING, useTheme } from '@/ui/theme';
 
 import type { RecordingImage } from '../RecordingView';
 
-/** Returns "10 Jan 2027, 09:31:07 to 09:41:07 UTC+02:00". */
+/** Returns the times of the first and the last sample, on two lines. */
 function describePeriod({ timesS, timeOrigin }: Recording): string | null {
   if (timeOrigin === null) return null;
-  const start = getTimestampAt(timeOrigin, timesS[0] ?? 0);
-  const end = getTimestampAt(timeOrigin, timesS.at(-1) ?? 0);
-  const zone = timeOrigin.utcOffsetMin === null ? '' : ` ${formatUtcOffset(timeOrigin.utcOffsetMin)}`;
-  return `${formatDateTime(start)} to ${formatTimeWithSeconds(end)}${zone}`;
+  const [start, end] = [timesS.at(0), timesS.at(-1)].map((timeS = 0) =>
+    formatDateTimeWithOffset(getTimestampAt(timeOrigin, timeS)),
+  );
+  return `From ${start}\nto ${end}`;
 }
 
 export interface GraphPictureProps {

@@ -76,6 +76,12 @@ test('holds the last 10 minutes of an hour, in at most twice their memory', () =
   expect(timesS.buffer.byteLength).toBeLessThan(2.01 * timesS.byteLength);
 });
 
+test('keeps the samples from before a gap of an hour', () => {
+  const liveWindow = createWindow([FIRST_FRAME, { uptimeMs: 3_605_000, elapsedMs: 3_600_000 }]);
+
+  expect(listTimes(liveWindow)).toEqual([0, 0.1, 'gap', 3600, 3600.1]);
+});
+
 test('times ascend strictly for any uptimes and arrival times', () => {
   const frame = fc.record({
     uptimeMs: fc.oneof(fc.nat(1000), fc.integer({ min: 2 ** 32 - 1000, max: 2 ** 32 - 1 })),

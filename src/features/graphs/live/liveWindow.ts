@@ -1,10 +1,13 @@
+import { LIVE_WINDOW_S } from '@/chart/messages';
 import { SampleBuffer } from '@/chart/sampleBuffer';
-import { LIVE_WINDOW_S } from '@/chart/sampleSender';
 import { SAMPLE_CHANNELS, type Sample } from '@/domain/measurement';
 import type { Recording } from '@/domain/recording';
 import { createTimestamp, type Timestamp } from '@/domain/timestamp';
 
 export const LIVE_INTERVAL_MS = 100;
+
+/** The limit is a count, not an age, so that time in the background or without a link discards no sample. */
+const MAX_SAMPLE_COUNT = (1000 * LIVE_WINDOW_S) / LIVE_INTERVAL_MS;
 
 /** A longer step between two samples means that at least one is missing. */
 const MAX_CONTINUOUS_STEP_MS = 1.5 * LIVE_INTERVAL_MS;
@@ -20,7 +23,7 @@ interface LastSample {
   timeMs: number;
 }
 
-/** The last 10 minutes of live samples. Converts the device's uptime to the phone's time, and marks each gap. */
+/** The last 10 minutes of collection. Converts the device's uptime to the phone's time, and marks each gap. */
 export class LiveWindow {
   private readonly buffer = new SampleBuffer(SAMPLE_CHANNELS.length);
   private readonly measuredKeys = new Set<keyof Sample>();
@@ -49,7 +52,7 @@ export class LiveWindow {
     }
     this.lastSample = { uptimeMs: last.t, timeMs: startMs + durationMs };
     this.isInterrupted = false;
-    this.buffer.discardBefore(this.lastSample.timeMs / 1000 - LIVE_WINDOW_S);
+    this.buffer.discardBefore(this.buffer.getSamples().timesS.at(-MAX_SAMPLE_COUNT) ?? -Infinity);
   }
 
   /** Records that the stream has stopped: the device can reboot before the next frame. */

@@ -1,11 +1,4 @@
-import type { Timestamp } from '@/domain/timestamp';
-import { formatDateTime, formatUtcOffset } from '@/ui/formatTime';
-
 import { markup, type Markup, type MarkupValue } from './markup';
-
-export function formatZonedDateTime(at: Timestamp): string {
-  return at.utcOffsetMin === null ? formatDateTime(at) : `${formatDateTime(at)} ${formatUtcOffset(at.utcOffsetMin)}`;
-}
 
 export function renderHeading(title: string, caption: string | null): Markup {
   return markup`<div class="heading"><h2>${title}</h2>${caption !== null && markup`<p>${caption}</p>`}</div>`;

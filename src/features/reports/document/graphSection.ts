@@ -1,8 +1,10 @@
+import { formatDateTimeWithOffset } from '@/ui/formatTime';
+
 import { ISOLATION_WARNING, type FindingDescription } from '../../graphs/finding/describeFinding';
 import type { EvidenceRow } from '../../graphs/finding/formatEvidence';
 import type { ReportChart } from '../reportChart';
 import type { ReportGraph } from '../reportGraph';
-import { formatZonedDateTime, renderSection, renderTable } from './blocks';
+import { renderSection, renderTable } from './blocks';
 import { renderChartSvg } from './chartSvg';
 import { markup, type Markup } from './markup';
 
@@ -46,7 +48,7 @@ function renderFindingDetails({ checks, evidenceRows }: FindingDescription): Mar
 }
 
 export function renderGraphSection({ title, at, fileName, finding, chart, remarks }: ReportGraph): Markup {
-  const caption = [fileName, at ? formatZonedDateTime(at) : 'Time not recorded'].filter(Boolean).join(' · ');
+  const caption = [fileName, at ? formatDateTimeWithOffset(at) : 'Time not recorded'].filter(Boolean).join(' · ');
   return renderSection(title, caption, [
     finding ? renderFinding(finding) : markup`<p class="secondary">${NO_FINDING_TEXT}</p>`,
     chart ? renderFigure(chart, remarks) : markup`<p class="secondary">There are no samples to draw.</p>`,

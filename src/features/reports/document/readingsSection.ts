@@ -9,10 +9,11 @@ import {
   PLACEHOLDER,
   type MeasurementUnit,
 } from '@/ui/formatNumber';
+import { formatDateTimeWithOffset } from '@/ui/formatTime';
 
 import { computeLoadPct, UNBALANCE_DECIMALS } from '../../readings/readings';
 import type { ReportContent } from '../reportData';
-import { formatZonedDateTime, renderEmptySection, renderFacts, renderSection, renderTable } from './blocks';
+import { renderEmptySection, renderFacts, renderSection, renderTable } from './blocks';
 import { markup, type Markup, type MarkupValue } from './markup';
 
 const TITLE = 'Readings';
@@ -68,6 +69,6 @@ function renderTotals({ status, ratedCurrentA }: StatusContent): Markup[] {
 
 export function renderReadingsSection(content: ReportContent['status']): Markup {
   if (content.kind === 'missing') return renderEmptySection(TITLE, content.reason);
-  const caption = `Measured on ${formatZonedDateTime(content.status.at)}`;
+  const caption = `Measured on ${formatDateTimeWithOffset(content.status.at)}`;
   return renderSection(TITLE, caption, [renderPhaseTable(content), renderTotals(content)]);
 }

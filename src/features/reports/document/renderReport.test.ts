@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { LOG_CONTENT, STATUS_CONTENT } from '../../../../test/helpers/fileContents';
 import { createMotorRecording } from '../../../../test/helpers/motorRecording';
 import { createEvents, createPhaseLossRecording, createReportData } from '../../../../test/helpers/reportData';
+import { createAnalysis } from '../../graphs/analysis';
 import { createMissingSection } from '../reportData';
 import { createReportGraph } from '../reportGraph';
 import { markup } from './markup';
@@ -35,7 +36,11 @@ function createLog(events, filters = null) {
 function renderWithText(text) {
   const { timesS, channels, ...recording } = createMotorRecording(3);
   const graph = createReportGraph(
-    { ...recording, timesS, channels: [{ name: `x${text}`, unit: `x${text}`, values: channels[0].values }] },
+    createAnalysis({
+      ...recording,
+      timesS,
+      channels: [{ name: `x${text}`, unit: `x${text}`, values: channels[0].values }],
+    }),
     text,
   );
   return renderReport(
@@ -111,7 +116,7 @@ test('a one-sample peak and dip survive the reduction', () => {
   const recording = createMotorRecording(20_000);
   recording.channels[0].values.set([99, 0.5], 12_345);
 
-  const points = createReportGraph(recording, null).chart.panes[0].traces[0].runs.flat();
+  const points = createReportGraph(createAnalysis(recording), null).chart.panes[0].traces[0].runs.flat();
 
   expect(points.length).toBeLessThan(700);
   expect([Math.min(...points.map(({ min }) => min)), Math.max(...points.map(({ max }) => max))]).toEqual([0.5, 99]);
@@ -121,7 +126,7 @@ test('draws missing samples as a gap', () => {
   const recording = createPhaseLossRecording();
   recording.channels[0].values.fill(NaN, 20, 40);
 
-  const html = renderReport(createReportData({ graphs: [createReportGraph(recording, null)] }));
+  const html = renderReport(createReportData({ graphs: [createReportGraph(createAnalysis(recording), null)] }));
 
   expect(html.match(/<path d="M[^"]*ZM[^"]*Z"/g)).toHaveLength(1);
   expect(html).not.toContain('NaN');
@@ -131,13 +136,16 @@ test('draws a waveform as RMS, and says so', () => {
   const timesS = Float64Array.from({ length: 400 }, (_, index) => index / 1000);
   const values = timesS.map((timeS) => 10 * Math.SQRT2 * Math.sin(2 * Math.PI * 50 * timeS));
   const channels = [{ name: 'IA', unit: 'A', values }];
-  const graph = createReportGraph({ ...createMotorRecording(0), timesS, channels, waveformFrequencyHz: 50 }, null);
+  const graph = createReportGraph(
+    createAnalysis({ ...createMotorRecording(0), timesS, channels, waveformFrequencyHz: 50 }),
+    null,
+  );
 
   expect(renderText({ graphs: [graph] })).toContain('IA 10.00 A to 10.00 A 400 samples. Waveforms are shown as');
 });
 
 test('says that a recording has no samples', () => {
-  const graph = createReportGraph(createMotorRecording(0), null);
+  const graph = createReportGraph(createAnalysis(createMotorRecording(0)), null);
 
   expect(renderText({ graphs: [graph] })).toContain('There are no samples to draw.');
 });

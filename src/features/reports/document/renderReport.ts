@@ -1,15 +1,9 @@
 import { DEVICE_TYPE_LABELS, type DeviceIdentity } from '@/domain/device';
 import { getEnumLabel } from '@/domain/enumValue';
+import { formatDateTimeWithOffset } from '@/ui/formatTime';
 
 import type { ReportData, ReportSource } from '../reportData';
-import {
-  formatZonedDateTime,
-  renderEmptySection,
-  renderFacts,
-  renderHeading,
-  renderSection,
-  renderTable,
-} from './blocks';
+import { renderEmptySection, renderFacts, renderHeading, renderSection, renderTable } from './blocks';
 import { renderGraphSection } from './graphSection';
 import { renderEventsSection, renderTripSummarySection } from './logSections';
 import { markup, type Markup } from './markup';
@@ -31,7 +25,7 @@ function renderIdentity({ type, serial, firmware }: DeviceIdentity, source: stri
 
 function renderHeader({ device, site, createdAt, sources }: ReportData): Markup {
   return markup`<header>
-    <p class="masthead"><strong>Service report</strong><span>Created on ${formatZonedDateTime(createdAt)}</span></p>
+    <p class="masthead"><strong>Service report</strong><span>Created on ${formatDateTimeWithOffset(createdAt)}</span></p>
     <h1>${device?.name || 'Unidentified device'}</h1>
     ${site !== '' && markup`<p class="site typed">${site}</p>`}
     ${device && renderIdentity(device, sources === null ? 'Read from the device' : 'Saved files')}

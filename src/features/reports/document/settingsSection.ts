@@ -1,8 +1,9 @@
 import { DISPLAY_GROUP_LABELS, groupSettings, identifySettings } from '@/domain/settings/settingParam';
+import { formatDateTimeWithOffset } from '@/ui/formatTime';
 
 import { formatRange, formatValue } from '../../settings/formatSetting';
 import type { ReportContent } from '../reportData';
-import { formatZonedDateTime, renderEmptySection, renderSection, renderTable } from './blocks';
+import { renderEmptySection, renderSection, renderTable } from './blocks';
 import { markup, type MarkupValue } from './markup';
 
 const TITLE = 'Settings';
@@ -24,7 +25,7 @@ export function renderSettingsSection(content: ReportContent['settings']): Marku
   if (firstTable === undefined) return renderEmptySection(TITLE, 'The device reported no settings.');
   // A page can end between two groups.
   return [
-    renderSection(TITLE, `Read on ${formatZonedDateTime(content.readAt)}`, firstTable),
+    renderSection(TITLE, `Read on ${formatDateTimeWithOffset(content.readAt)}`, firstTable),
     otherTables.map((table) => markup`<div class="unbroken">${table}</div>`),
   ];
 }

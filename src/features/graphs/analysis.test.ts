@@ -1,0 +1,33 @@
+import { getBlockStatistics } from '@/chart/blockStatistics';
+import { CancelledError } from '@/formats/parseProgress';
+
+import { createPhaseLossRecording } from '../../../test/helpers/reportData';
+import { createAnalysis, createAnalysisAsync } from './analysis';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('gives the result of the synchronous analysis', async () => {
+  const recording = createPhaseLossRecording();
+
+  expect(await createAnalysisAsync(recording)).toEqual(createAnalysis(recording));
+});
+
+test('caches the statistics of each channel', async () => {
+  const recording = createPhaseLossRecording();
+  const { values } = recording.channels[0];
+  const expectedMax = Math.max(...values);
+
+  await createAnalysisAsync(recording);
+  values.fill(0);
+
+  expect(getBlockStatistics(values).getStatistics().max).toBe(expectedMax);
+});
+
+test('lets a timer cancel it between two slow steps', async () => {
+  let nowMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 50));
+  const controller = new AbortController();
+  setTimeout(() => controller.abort());
+
+  await expect(createAnalysisAsync(createPhaseLossRecording(), controller.signal)).rejects.toThrow(CancelledError);
+});
