@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from './Banner';
 import { Button, BUTTON_ROW_ITEM, ButtonRow } from './Button';
@@ -45,14 +46,14 @@ export function ConfirmSheet({
       onClose={onCancel}
       footer={
         <ButtonRow>
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} style={BUTTON_ROW_ITEM} />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} style={styles.button} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isDisabled={isConfirmDisabled}
             isLoading={isBusy}
             onPress={onConfirm}
-            style={BUTTON_ROW_ITEM}
+            style={styles.button}
           />
         </ButtonRow>
       }
@@ -64,3 +65,6 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+// A long confirm label takes width from Cancel. A second row would take height from the fields above the keyboard.
+const styles = StyleSheet.create({ button: { ...BUTTON_ROW_ITEM, minWidth: '35%' } });

@@ -15,6 +15,7 @@ interface InputBoxProps extends InputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   outline: 'subtle' | 'strong' | 'invalid';
+  onFocus?: () => void;
 }
 
 /** The outlined input inside `TextField` and `SearchField`. */
@@ -24,6 +25,7 @@ export function InputBox({
   leading,
   trailing,
   outline,
+  onFocus,
   ...inputProps
 }: InputBoxProps): ReactElement {
   const styles = useStyles();
@@ -44,13 +46,18 @@ export function InputBox({
     onChangeText(newText);
   }
 
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <View style={[styles.box, styles[isFocused && outline !== 'invalid' ? 'focused' : outline]]}>
       {leading}
       <TextInput
         value={text}
         onChangeText={handleChangeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

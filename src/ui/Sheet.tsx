@@ -1,11 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSheetCovered } from './SheetHost';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { createStyles, RADII, SPACING } from './theme';
 import { hideToast } from './toast';
@@ -87,12 +88,7 @@ function SheetOverlay({ title, subtitle, onClose, children, footer }: SheetProps
           entering={FadeInDown.duration(TRANSITION_MS)}
           style={[styles.panel, { paddingBottom: insets.bottom }]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
+          <SheetScrollView>
             <View style={styles.titles}>
               <Text role="heading" variant="title">
                 {title}
@@ -104,7 +100,7 @@ function SheetOverlay({ title, subtitle, onClose, children, footer }: SheetProps
               )}
             </View>
             {children}
-          </ScrollView>
+          </SheetScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -125,8 +121,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: 20, paddingTop: SPACING.xl, paddingBottom: SPACING.lg },
   titles: { gap: 2 },
   footer: { gap: SPACING.sm, paddingHorizontal: 20, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
 }));

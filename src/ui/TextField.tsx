@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { InputBox, type InputProps } from './InputBox';
+import { FieldFocusContext } from './SheetScrollView';
 import { Text } from './Text';
 import { SPACING } from './theme';
 
@@ -16,10 +17,12 @@ interface TextFieldProps extends InputProps {
 }
 
 export function TextField({ label, hint, error, unit, trailing, ...inputProps }: TextFieldProps): ReactElement {
+  const fieldRef = useRef<View>(null);
+  const reportFocus = use(FieldFocusContext);
   const hasError = Boolean(error);
   const note = error || hint;
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Text aria-hidden variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -27,6 +30,7 @@ export function TextField({ label, hint, error, unit, trailing, ...inputProps }:
         aria-label={label}
         accessibilityHint={note}
         outline={hasError ? 'invalid' : 'strong'}
+        onFocus={() => reportFocus?.(fieldRef)}
         trailing={
           <>
             {unit ? (

@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+
+import { connectToDevice, expect, getButton, openApp, openTab, pressButton, test } from './fixtures';
+
+/** What a keyboard leaves of a 320 × 568 screen. */
+const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 315 };
+
+async function typeWrongPassword(page: Page) {
+  await openApp(page);
+  await connectToDevice(page, 'Well 4 pump');
+  await openTab(page, 'Control');
+  await pressButton(page, 'Start with delay');
+  await page.getByLabel('Delay', { exact: true }).fill('10');
+  await page.getByLabel('Device password').fill('1111');
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+}
+
+test('a sheet keeps the focused field and the confirm button above the keyboard', async ({ page }) => {
+  await typeWrongPassword(page);
+
+  await expect(page.getByLabel('Device password')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Start with delay')).toBeInViewport({ ratio: 1 });
+});
+
+test("a sheet shows a field's error above the keyboard", async ({ page }) => {
+  await typeWrongPassword(page);
+
+  await pressButton(page, 'Start with delay');
+
+  await expect(page.getByText(/^Wrong password/)).toBeInViewport({ ratio: 1 });
+});
