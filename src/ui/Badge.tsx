@@ -6,8 +6,11 @@ import { Icon } from './Icon';
 import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, TONE_COLORS, useTheme, type ColorName, type Tone } from './theme';
 
-/** All but `tint` are for the header. `solid` is the large device-state pill. `header` and `alarm` have fixed colours and ignore `tone`. */
-type BadgeVariant = 'tint' | 'solid' | 'header' | 'alarm';
+/**
+ * All but `tint` are for the header, which limits the text size. `solid` is the large device-state pill. `header` and
+ * `alarm` have fixed colours and ignore `tone`.
+ */
+type BadgeVariant = 'tint' | 'headerTint' | 'solid' | 'header' | 'alarm';
 
 interface BadgeProps {
   label: string;
@@ -21,6 +24,7 @@ interface BadgeProps {
 function getBadgeColors(variant: BadgeVariant, tone: Tone): { background: ColorName; foreground: ColorName } {
   switch (variant) {
     case 'tint':
+    case 'headerTint':
       return { background: TONE_COLORS[tone].tint, foreground: TONE_COLORS[tone].foreground };
     case 'solid':
       return { background: TONE_COLORS[tone].solid, foreground: 'onSolid' };

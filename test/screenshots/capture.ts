@@ -17,12 +17,18 @@ const LAYOUTS = {
   phone: { width: 390, height: 844, fontScale: 1, insets: PHONE_INSETS },
   'large-text': { width: 390, height: 844, fontScale: 1.5, insets: PHONE_INSETS },
   tablet: { width: 820, height: 1180, fontScale: 1, insets: { ...NO_INSETS, top: 24, bottom: 20 } },
+  // What a keyboard leaves of the small and the phone layout.
+  'small-keyboard': { width: 320, height: 315, fontScale: 1, insets: { ...NO_INSETS, top: 20 } },
+  'phone-keyboard': { width: 390, height: 508, fontScale: 1, insets: { ...NO_INSETS, top: 47 } },
   landscape: { width: 844, height: 390, fontScale: 1, insets: { top: 0, right: 47, bottom: 21, left: 47 } },
 };
 
 type LayoutName = keyof typeof LAYOUTS;
 
 const DEFAULT_LAYOUT_NAMES: LayoutName[] = ['phone', 'small', 'large-text', 'tablet'];
+
+/** For a state with a focused input. */
+export const INPUT_LAYOUT_NAMES: LayoutName[] = [...DEFAULT_LAYOUT_NAMES, 'small-keyboard', 'phone-keyboard'];
 
 /**
  * Saves the current state as `screenshots/<name>.<layout>.<scheme>.png`, for each layout in light and dark.

@@ -1,5 +1,5 @@
 import { connectToDevice, expect, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
-import { captureFrozenState, captureState } from './capture';
+import { captureFrozenState, captureState, INPUT_LAYOUT_NAMES } from './capture';
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
@@ -23,11 +23,13 @@ test('control commands', async ({ page }) => {
 test('control delayed start', async ({ page }) => {
   await runOnSimulator(page, ({ device }) => device.executeControl('stop'));
   await pressButton(page, 'Start with delay');
+  await page.getByLabel('Delay', { exact: true }).fill('4000');
+  await captureState(page, 'control-delay-invalid', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Delay', { exact: true }).fill('600');
   await page.getByLabel('Device password').fill('1111');
   await pressButton(page, 'Start with delay');
   await page.getByText(/^Wrong password/).waitFor();
-  await captureState(page, 'control-wrong-password');
+  await captureState(page, 'control-wrong-password', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Device password').fill('0042');
   await pressButton(page, 'Start with delay');
   await page.getByRole('progressbar').waitFor();
@@ -39,6 +41,23 @@ test('control delayed start', async ({ page }) => {
   await runOnSimulator(page, ({ adapter }) => adapter.setState('off'));
   await page.getByText('Could not reconnect').last().waitFor();
   await captureState(page, 'control-disconnected');
+  await page.clock.fastForward(600_000);
+  await page
+    .getByText(/^The motor may have started/)
+    .last()
+    .waitFor();
+  await captureState(page, 'control-start-overdue');
+});
+
+test('control password lock', async ({ page }) => {
+  await runOnSimulator(page, ({ device }) => device.executeControl('stop'));
+  await pressButton(page, 'Start');
+  for (const expectedError of [/2 tries left/, /1 try left/, /Try again in/]) {
+    await page.getByLabel('Device password').fill('1111');
+    await pressButton(page, 'Start');
+    await page.getByText(expectedError).waitFor();
+  }
+  await captureFrozenState(page, 'control-password-locked');
 });
 
 test('control problems', async ({ page }) => {

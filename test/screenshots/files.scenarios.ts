@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { createPlaceholderPdf } from '../../dev/storage/placeholderPdf';
-import { openApp, pressButton, test } from '../browser/fixtures';
+import { connectToDevice, openApp, pressButton, test } from '../browser/fixtures';
 import { GRAPH_CONTENT, LOG_CONTENT, SETTINGS_CONTENT } from '../helpers/fileContents';
 import { createGraphContent, createStatusContent, CRUSHER } from '../helpers/fileSamples';
 import { createMotorRecording } from '../helpers/motorRecording';
-import { captureState } from './capture';
+import { captureState, INPUT_LAYOUT_NAMES } from './capture';
 import { importSamples } from './importSamples';
 
 const LONG_NAME = 'Borehole pump 3 after replacing the main contactor and fuses';
@@ -38,7 +38,7 @@ test('files: list, search and selection', async ({ page }) => {
   await captureState(page, 'files-list');
 
   await page.getByRole('searchbox').fill('compressor');
-  await captureState(page, 'files-no-match');
+  await captureState(page, 'files-no-match', INPUT_LAYOUT_NAMES);
   await pressButton(page, 'Show all files');
 
   await pressButton(page, 'Select files');
@@ -49,6 +49,25 @@ test('files: list, search and selection', async ({ page }) => {
   await pressButton(page, 'Select all');
   await pressButton(page, 'Delete');
   await captureState(page, 'files-delete');
+  await pressButton(page, 'Cancel');
+
+  // Each slice of the zip appears to take 50 ms, so the writer yields to a timer, which is paused.
+  await page.clock.pauseAt(new Date('2027-01-10T10:00:00'));
+  await page.evaluate(() => {
+    let nowMs = performance.now();
+    performance.now = () => (nowMs += 50);
+  });
+  await pressButton(page, 'Share');
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'files-preparing-share');
+});
+
+test('files: while connected', async ({ page }) => {
+  await openFiles(page, RECENT_SAMPLES);
+  await pressButton(page, 'Back');
+  await connectToDevice(page);
+  await pressButton(page, 'Saved files');
+  await captureState(page, 'files-connected');
 });
 
 test('files: empty, and import', async ({ page }) => {
@@ -91,7 +110,7 @@ test('files: menu, rename and the status viewer', async ({ page }) => {
 
   await pressButton(page, 'Rename');
   await page.getByLabel('File name').fill('EVENT LOG');
-  await captureState(page, 'files-rename');
+  await captureState(page, 'files-rename', INPUT_LAYOUT_NAMES);
 });
 
 test('files: loading and unreadable', async ({ page }) => {

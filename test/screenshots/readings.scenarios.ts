@@ -5,9 +5,13 @@ test('readings: running and link lost', async ({ page }) => {
   await page.clock.install();
   await openApp(page);
   await connectToDevice(page);
+  await page.getByText(/of rated$/).waitFor();
   await captureFrozenState(page, 'readings-running');
 
   await runOnSimulator(page, ({ device }) => device.setInRange(false));
+  await page.getByText('Waiting', { exact: true }).waitFor();
+  await captureFrozenState(page, 'readings-stale');
+
   await page.getByText(/^Reconnecting/).waitFor();
   await captureFrozenState(page, 'readings-link-lost');
 });
@@ -26,4 +30,16 @@ test('readings: channels not measured', async ({ page }) => {
   await openApp(page);
   await connectToDevice(page, 'Heater bank');
   await captureState(page, 'readings-not-measured');
+});
+
+test('readings: a long name and a status without alarms', async ({ page }) => {
+  const name = 'Booster station 12, north basement, standby pump';
+  await openApp(page);
+  await runOnSimulator(
+    page,
+    ({ device }, name) => void Object.assign(device.config, { name, hasShortStatus: true }),
+    name,
+  );
+  await connectToDevice(page, name);
+  await captureState(page, 'readings-long-name');
 });

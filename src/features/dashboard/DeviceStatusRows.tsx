@@ -12,7 +12,7 @@ import { useSessionState } from '@/session/SessionContext';
 import type { SessionState } from '@/session/sessionState';
 import { Badge } from '@/ui/Badge';
 import { formatCountdown, formatTimeWithSeconds } from '@/ui/formatTime';
-import { Text } from '@/ui/Text';
+import { MAX_HEADER_FONT_SCALE, Text } from '@/ui/Text';
 import { SIZES, SPACING } from '@/ui/theme';
 
 import { describeExpectedStart, PENDING_START_LABELS } from './describePendingStart';
@@ -23,8 +23,24 @@ import { useIsStartOverdue } from './useIsStartOverdue';
 function describeInstallation({ status, lastStatus }: SessionState): string {
   if (status !== null) return getEnumLabel(INSTALLATION_STATE_LABELS, status.installationState);
   if (lastStatus === null) return '';
-  const lastState = getEnumLabel(DEVICE_STATE_LABELS, lastStatus.deviceState).toLowerCase();
-  return `Was ${lastState} at ${formatTimeWithSeconds(lastStatus.at)}`;
+  const { deviceState, at } = lastStatus;
+  const lastState = deviceState === 'delayed_start' ? 'waiting' : getEnumLabel(DEVICE_STATE_LABELS, deviceState);
+  return `Was ${lastState.toLowerCase()} at\u00A0${formatTimeWithSeconds(at)}`;
+}
+
+/** Shows the installation state, or the last device state in smaller text while the status is stale. */
+function InstallationText({ isStale }: { isStale: boolean }): ReactElement {
+  const text = useSessionState(describeInstallation);
+  return (
+    <Text
+      variant={isStale ? 'caption' : 'body'}
+      color="onHeader"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      style={isStale && styles.lastState}
+    >
+      {text}
+    </Text>
+  );
 }
 
 function describePendingStart({ status, pendingStart }: SessionState, isOverdue: boolean): string | null {
@@ -36,7 +52,6 @@ function describePendingStart({ status, pendingStart }: SessionState, isOverdue:
 /** The header's rows for the active session. `showsLink` puts the link indicator in place of the installation state. */
 export function DeviceStatusRows({ showsLink }: { showsLink: boolean }): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
-  const installationText = useSessionState(describeInstallation);
   const isStartOverdue = useIsStartOverdue();
   const pendingStartText = useSessionState((state) => describePendingStart(state, isStartOverdue));
   const alarms = useSessionState(useShallow((state) => state.status?.alarms ?? []));
@@ -47,13 +62,15 @@ export function DeviceStatusRows({ showsLink }: { showsLink: boolean }): ReactEl
       <View style={styles.stateRow}>
         <View style={styles.state}>
           <DeviceStateBadge deviceState={deviceState} />
-          {showsLink ? <LinkBadge /> : <Text color="onHeader">{installationText}</Text>}
+          {showsLink ? <LinkBadge /> : <InstallationText isStale={deviceState === null} />}
         </View>
         <HeaderStopButton />
       </View>
       {(pendingStartText !== null || alarms.length > 0 || areAlarmsUnreported) && (
         <ScrollView horizontal style={styles.alertRow} contentContainerStyle={styles.alerts}>
-          {pendingStartText !== null && <Badge tone="warning" icon={Timer} label={pendingStartText} />}
+          {pendingStartText !== null && (
+            <Badge variant="headerTint" tone="warning" icon={Timer} label={pendingStartText} />
+          )}
           {alarms.map((alarm) => {
             const label = getEnumLabel(TRIP_CAUSE_LABELS, alarm);
             return (
@@ -84,6 +101,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
+  // Wraps beside the badge, so that the header keeps its height when the status goes stale.
+  lastState: { flexGrow: 1, flexBasis: 72 },
   alertRow: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   alerts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

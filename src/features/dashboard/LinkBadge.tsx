@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useSessionState } from '@/session/SessionContext';
 import { Badge } from '@/ui/Badge';
 
-const DOWN_LINK_LABELS = { lost: 'Link lost', connecting: 'Connecting', disconnected: 'Disconnected' };
+const DOWN_LINK_LABELS = { lost: 'Link lost', connecting: 'Connecting', disconnected: 'No link' };
 
 export function LinkBadge(): ReactElement {
   const link = useSessionState((state) => state.link);
   const isStale = useSessionState((state) => state.status === null);
-  if (link !== 'connected') return <Badge tone="warning" icon={BluetoothOff} label={DOWN_LINK_LABELS[link]} />;
+  if (link !== 'connected')
+    return <Badge variant="headerTint" tone="warning" icon={BluetoothOff} label={DOWN_LINK_LABELS[link]} />;
   const label = isStale ? 'Waiting' : 'Live';
   return <Badge variant="header" icon={Bluetooth} label={label} accessibilityLabel={`Link: ${label}`} />;
 }

@@ -44,7 +44,9 @@ function LinkBanner(): ReactElement {
     );
   }
   const title =
-    link === 'lost' ? `Reconnecting, attempt ${reconnectAttempt} of ${MAX_RECONNECT_ATTEMPTS}` : 'Reconnecting';
+    link === 'lost'
+      ? `Reconnecting, attempt\u00A0${reconnectAttempt}\u00A0of\u00A0${MAX_RECONNECT_ATTEMPTS}`
+      : 'Reconnecting';
   return <Banner icon={RefreshCw} title={title} message={`${hazardText} Move closer.`} />;
 }
 

@@ -15,6 +15,7 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 import { DAY_LABEL_REFRESH_MS, useNow } from '@/ui/useNow';
 
 import { FILE_KINDS } from './fileKinds';
@@ -31,10 +32,11 @@ interface FileRowProps {
 
 function FileRow({ file, selectedIds, onOpen, onOpenMenu, onToggle }: FileRowProps): ReactElement {
   const { label, icon, tone } = FILE_KINDS[file.kind];
+  const isNarrow = useIsNarrowWindow();
   const summary = {
     title: file.name,
     subtitle: [label, file.deviceName, formatTime(createTimestamp(file.createdAt))].filter(Boolean).join(' · '),
-    leading: <IconTile icon={icon} tone={file.isTrip ? 'danger' : tone} />,
+    leading: !isNarrow && <IconTile icon={icon} tone={file.isTrip ? 'danger' : tone} />,
   };
   if (selectedIds === null) {
     return (

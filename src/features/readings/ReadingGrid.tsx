@@ -14,8 +14,9 @@ import { describeReading, ReadingValue } from './ReadingValue';
 /** The screen margin, the card padding and the card border, on both sides. */
 const HORIZONTAL_INSET = 2 * (2 * SPACING.lg + 1);
 const COLUMN_GAP = SPACING.sm;
-/** Each value gets at least the width of this one, so that the layout holds when a motor starts or stops. */
+/** Each value gets at least the width of these, so that the layout holds when a motor stops or the status is stale. */
 const MIN_SIZING_VALUE = 10;
+const MIN_SIZING_VOLTAGE_V = 100;
 
 export interface GridCell {
   label: string;
@@ -40,7 +41,8 @@ function getInRangeValue(reading: Reading): number {
 
 function getSizingValue({ reading, unit }: GridCell): { number: string; unit: string } {
   const value = getInRangeValue(reading);
-  const sizingValue = Math.abs(value) < MIN_SIZING_VALUE ? MIN_SIZING_VALUE : value;
+  const minValue = unit === 'V' ? MIN_SIZING_VOLTAGE_V : MIN_SIZING_VALUE;
+  const sizingValue = Math.abs(value) < minValue ? minValue : value;
   return { number: formatNumber(sizingValue, UNIT_DECIMALS[unit]), unit };
 }
 

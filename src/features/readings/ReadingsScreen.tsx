@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
-import Folder from 'lucide-react-native/icons/folder';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getDeviceIdentity } from '@/domain/device';
 import { useSessionState } from '@/session/SessionContext';
-import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
+import { Button, ButtonRow } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
 import { DeviceScreen } from '../dashboard/DeviceScreen';
@@ -47,15 +46,21 @@ export function ReadingsScreen(): ReactElement {
           isDisabled={status === null}
           accessibilityHint={status === null ? STALE_REASON : undefined}
           onPress={saveStatus}
-          style={BUTTON_ROW_ITEM}
+          style={styles.button}
         />
         <Button
           label="Report"
           accessibilityLabel="Service report"
-          icon={FileText}
           variant="secondary"
           onPress={() => router.navigate('/device/report')}
-          style={BUTTON_ROW_ITEM}
+          style={styles.button}
+        />
+        <Button
+          label="Files"
+          accessibilityLabel="Saved files"
+          variant="secondary"
+          onPress={() => router.navigate('/files')}
+          style={styles.button}
         />
       </ButtonRow>
       {status === null && (
@@ -63,7 +68,9 @@ export function ReadingsScreen(): ReactElement {
           {STALE_REASON}
         </Text>
       )}
-      <Button label="Saved files" icon={Folder} variant="secondary" onPress={() => router.navigate('/files')} />
     </DeviceScreen>
   );
 }
+
+// No minimum width, so that the three buttons share one row.
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -9,6 +9,7 @@ import { formatRelativeTime } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { SectionTitle } from '@/ui/SectionTitle';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 import { useNow } from '@/ui/useNow';
 
 import { getDeviceTypeIcon, getDeviceTypeLabel, UNNAMED_DEVICE_LABEL } from './deviceAppearance';
@@ -25,6 +26,7 @@ function openConnecting(deviceId: string, name: string): void {
 
 export function NearbyList({ devices }: { devices: readonly NearbyDevice[] }): ReactElement {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const isNarrow = useIsNarrowWindow();
   return (
     <View>
       <SectionTitle title={`Nearby · ${devices.length}`} />
@@ -38,7 +40,7 @@ export function NearbyList({ devices }: { devices: readonly NearbyDevice[] }): R
               title={title}
               subtitle={subtitle}
               accessibilityHint={`${subtitle}. Signal ${formatSignal(rssiDbm)}`}
-              leading={<IconTile icon={getDeviceTypeIcon(type)} tone="accent" />}
+              leading={!isNarrow && <IconTile icon={getDeviceTypeIcon(type)} tone="accent" />}
               trailing={<SignalStrength rssiDbm={rssiDbm} isStale={nowMs - lastSeenAtMs > STALE_SIGNAL_AGE_MS} />}
               onPress={() => openConnecting(id, title)}
             />
@@ -56,6 +58,7 @@ interface RecentListProps {
 
 export function RecentList({ devices, isDisabled }: RecentListProps): ReactElement {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const isNarrow = useIsNarrowWindow();
   return (
     <View>
       <SectionTitle title="Recently connected" />
@@ -65,7 +68,7 @@ export function RecentList({ devices, isDisabled }: RecentListProps): ReactEleme
             key={id}
             title={name || UNNAMED_DEVICE_LABEL}
             subtitle={`${getDeviceTypeLabel(type)} · ${formatRelativeTime(createTimestamp(lastConnectedAt), nowMs)}`}
-            leading={<IconTile icon={getDeviceTypeIcon(type)} />}
+            leading={!isNarrow && <IconTile icon={getDeviceTypeIcon(type)} />}
             hasChevron
             isDisabled={isDisabled}
             onPress={() => openConnecting(id, name || UNNAMED_DEVICE_LABEL)}

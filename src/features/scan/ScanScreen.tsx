@@ -68,7 +68,7 @@ export function ScanScreen(): ReactElement {
     >
       <HeaderRow>
         {isUnavailable ? (
-          <Badge label={adapter.label} icon={BluetoothOff} tone="warning" />
+          <Badge label={adapter.label} icon={BluetoothOff} variant="headerTint" tone="warning" />
         ) : (
           <Badge label={adapter.label} icon={Bluetooth} variant="header" />
         )}
