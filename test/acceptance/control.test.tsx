@@ -89,6 +89,14 @@ describe('commands', () => {
     expect(device.getStatus().deviceState).toBe('stopped');
   });
 
+  test.each([1, 3600])('sends a delay of %i s', async (delayS) => {
+    const { device } = await renderControl();
+
+    await scheduleStart(String(delayS));
+
+    expect(device.getStatus().startCountdownS).toBe(delayS);
+  });
+
   test.each(['0', '3601', '1,5', '-1', 'ten'])('rejects a delay of %s', async (delayText) => {
     await renderControl();
     await pressButton('Start with delay');
@@ -320,15 +328,51 @@ describe('password', () => {
 });
 
 describe('a pending start', () => {
-  test('keeps its expected time on screen after a link loss', async () => {
+  /** Returns 60 s after the link loss. */
+  async function loseLinkDuringDelay(delayText) {
     const { device } = await renderControl();
+    await scheduleStart(delayText);
+    device.setInRange(false);
+    await advanceTime(60_000);
+  }
+
+  test('keeps its expected time on screen after a link loss', async () => {
+    await loseLinkDuringDelay('600');
+
+    await openTab('Readings');
+
+    expect(screen.getByText(/^Start expected at 09:51:0\d$/)).toBeOnTheScreen();
+  });
+
+  test('says that the motor will start while the link is down and the start is still to come', async () => {
+    await loseLinkDuringDelay('600');
+
+    expect(screen.getByText(/^The motor will start without the link/)).toBeOnTheScreen();
+  });
+
+  test('says that the motor may have started once the expected time has passed', async () => {
+    await loseLinkDuringDelay('50');
+
+    expect(screen.getByText(/^The motor may have started/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Start was due at 09:41:5\d$/)).toHaveLength(2);
+  });
+
+  test('warns a user who leaves after the expected time that the motor may have started', async () => {
+    await loseLinkDuringDelay('50');
+
+    await pressButton('Back');
+
+    expect(screen.getByText(/^Start was due at .*The motor may have started\.$/)).toBeOnTheScreen();
+  });
+
+  test("warns when the user leaves with Android's back button", async () => {
+    await renderControl();
     await scheduleStart('600');
     await openTab('Readings');
 
-    device.setInRange(false);
-    await advanceTime(60_000);
+    await pressHardwareBack();
 
-    expect(screen.getByText(/^Start expected at 09:51:0\d$/)).toBeOnTheScreen();
+    expect(screen.getByText('Leave Well 3 pump?')).toBeOnTheScreen();
   });
 
   test('warns before the user leaves the device', async () => {

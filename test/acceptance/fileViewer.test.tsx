@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
 import { createGraphContent, createStatusContent, PNG_BYTES } from '../helpers/fileSamples';
 import { advanceTime, pressButton, renderApp, renderConnectedApp, typeText, waitUntil } from '../helpers/renderApp';
@@ -110,11 +109,11 @@ test('warns that the picture of a graph is missing', async () => {
 });
 
 test('Stop stays reachable in the list and in the viewer while the motor runs', async () => {
-  await renderConnectedApp({ deviceState: 'running' });
+  await renderConnectedApp();
   await pressButton('Save status');
   await waitUntil(() => screen.getByText('Saved to files'));
 
-  act(() => router.navigate('/files'));
+  await pressButton('Saved files');
   expect(screen.getByRole('button', { name: /^Stop/ })).toBeEnabled();
 
   await openFile('Status 10 Jan 09:41');

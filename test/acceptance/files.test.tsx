@@ -196,6 +196,42 @@ describe('share', () => {
     expect(Object.keys(unzipSync(bytes))).toEqual(['Event log.csv', 'Trial run.csv', 'Trial run.png']);
   });
 
+  describe('a zip that is slow to write', () => {
+    async function startSlowShare() {
+      const app = await renderFiles(SAMPLES);
+      await selectFiles(['Trial run', 'Event log']);
+      // Each slice of the zip appears to take 50 ms, so the writer yields after it.
+      let nowMs = 0;
+      jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 50));
+      await pressButton('Share');
+      return app;
+    }
+
+    test('shows progress', async () => {
+      await startSlowShare();
+
+      expect(screen.getByRole('progressbar', { name: 'Preparing to share' })).toBeOnTheScreen();
+    });
+
+    test('closes the progress sheet when the share sheet opens', async () => {
+      const { services } = await startSlowShare();
+
+      await getSharedFile(services);
+
+      expect(screen.queryByText('Preparing to share')).toBeNull();
+    });
+
+    test('is not shared after Cancel', async () => {
+      const { services } = await startSlowShare();
+
+      await pressButton('Cancel');
+      await advanceTime(1000);
+
+      expect(services.shareFile).not.toHaveBeenCalled();
+      expect(screen.getByText('2 selected')).toBeVisible();
+    });
+  });
+
   test('opens a report through the share sheet', async () => {
     const { services } = await renderFiles({ 'Report.pdf': createPlaceholderPdf() });
 
@@ -231,6 +267,16 @@ describe('selection', () => {
     await pressButton('Select all');
 
     expect(screen.getByText('2 selected')).toBeVisible();
+  });
+
+  test("Android's back button closes a confirmation and keeps the selection", async () => {
+    await renderFiles(SAMPLES);
+    await selectFiles(['Event log']);
+    await pressButton('Delete');
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('checkbox', { name: 'Event log' })).toBeChecked();
   });
 
   test("ends with Android's back button", async () => {

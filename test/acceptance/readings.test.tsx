@@ -9,6 +9,18 @@ test('acceptance check 3: IA = 12.34 A and P = 5000 W show as "12.34 A" and "5.0
   expect(screen.getByText('5.00 kW')).toBeOnTheScreen();
 });
 
+test("shows the device's S, even where it differs from √(P² + Q²)", async () => {
+  await renderConnectedApp({ device: { fixedReadings: { p: 3, q: 4, s: 6 } } });
+
+  expect(screen.getByText('6.00 kVA')).toBeOnTheScreen();
+});
+
+test('computes the power factor as P / S', async () => {
+  await renderConnectedApp({ device: { fixedReadings: { p: 3, q: 4, s: 6 } } });
+
+  expect(screen.getByLabelText('Power factor: 0.50')).toBeOnTheScreen();
+});
+
 test('shows a new value within 1 s', async () => {
   const { device } = await renderConnectedApp();
 
@@ -58,4 +70,13 @@ test('disables Save status, with the reason, while the status is stale', async (
 
   expect(screen.getByRole('button', { name: 'Save status' })).toBeDisabled();
   expect(screen.getByText('There are no current readings to save.')).toBeOnTheScreen();
+});
+
+test('opens Saved files, and stays connected', async () => {
+  const { simulator, device } = await renderConnectedApp();
+
+  await pressButton('Saved files');
+
+  expect(screen.getByText('No saved files yet')).toBeOnTheScreen();
+  expect(simulator.link.connectedDevice).toBe(device);
 });

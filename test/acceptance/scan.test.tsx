@@ -35,6 +35,17 @@ describe('adapter states', () => {
     expect(getScanButton()).toBeDisabled();
   });
 
+  test.each([
+    ['on', 'Bluetooth on'],
+    ['off', 'Bluetooth off'],
+    ['unauthorized', 'Bluetooth not allowed'],
+    ['unsupported', 'No Bluetooth'],
+  ])('shows the state %s as "%s"', async (adapterState, expectedLabel) => {
+    await renderApp({ adapterState });
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   test('Enable switches Bluetooth on', async () => {
     await renderApp({ adapterState: 'off' });
 

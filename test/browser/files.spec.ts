@@ -1,6 +1,6 @@
-import { connectToDevice, expect, getButton, openApp, pressButton, test } from './fixtures';
+import { connectToDevice, expect, getButton, importFiles, openApp, pressButton, saveDownload, test } from './fixtures';
 
-test('a shared status file opens in another instance of the app', async ({ page }, testInfo) => {
+test('a shared status file opens in another instance of the app', async ({ page }) => {
   await openApp(page);
   await connectToDevice(page);
   await pressButton(page, 'Save status');
@@ -8,14 +8,11 @@ test('a shared status file opens in another instance of the app', async ({ page 
   await pressButton(page, 'Back');
   await pressButton(page, 'Saved files');
   await pressButton(page, /^Actions for Status/);
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Share')]);
-  const path = testInfo.outputPath(download.suggestedFilename());
-  await download.saveAs(path);
+  const path = await saveDownload(page, 'Share');
 
   await openApp(page);
   await pressButton(page, 'Saved files');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Import')]);
-  await chooser.setFiles(path);
+  await importFiles(page, path);
   await pressButton(page, 'Done');
   await getButton(page, /^Status \d+ \w+ \d\d:\d\d$/).click();
 

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type FileChooser, type Page } from '@playwright/test';
 
 import type { Simulator } from '../../dev/simulator/simulator';
 
@@ -78,4 +78,22 @@ export async function connectToDevice(page: Page, name = 'Well 3 pump') {
   await page.getByText(/^Nearby/).waitFor();
   await pressButton(page, name);
   await expect(getButton(page, 'Save status')).toBeEnabled();
+}
+
+export async function expectDeviceState(page: Page, label: string) {
+  await expect(page.getByLabel(`Device state: ${label}`).filter({ visible: true }).last()).toBeVisible();
+}
+
+/** Presses a button that shares a file, which the preview downloads. Returns the path of the download. */
+export async function saveDownload(page: Page, buttonName: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  const path = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(path);
+  return path;
+}
+
+/** Presses Import on Saved files, and picks `files` in the file chooser. */
+export async function importFiles(page: Page, files: Parameters<FileChooser['setFiles']>[0]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Import')]);
+  await chooser.setFiles(files);
 }
