@@ -2,9 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { countCodePoints, MAX_NAME_LENGTH, normalizeName, type NameProblem } from '@/storage/fileName';
 import type { SavedFile } from '@/storage/schema';
-import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
-import { Sheet } from '@/ui/Sheet';
+import { InputSheet } from '@/ui/InputSheet';
 import { TextField } from '@/ui/TextField';
 
 import { useStorage } from '../startup/StorageContext';
@@ -25,7 +23,6 @@ export function RenameSheet({ file, onClose }: RenameSheetProps): ReactElement {
   const { savedFiles } = useStorage();
   const [text, setText] = useState(file.name);
   const [failure, setFailure] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const problem = savedFiles.validateName(file.id, text);
 
   function renameFile(): void {
@@ -39,39 +36,26 @@ export function RenameSheet({ file, onClose }: RenameSheetProps): ReactElement {
   }
 
   return (
-    <>
-      <Sheet
-        title="Rename file"
-        onClose={() => (text === file.name ? onClose() : setIsConfirmingDiscard(true))}
-        footer={
-          <ButtonRow>
-            <Button label="Cancel" variant="secondary" onPress={onClose} style={BUTTON_ROW_ITEM} />
-            <Button label="Rename" isDisabled={problem !== null} onPress={renameFile} style={BUTTON_ROW_ITEM} />
-          </ButtonRow>
-        }
-      >
-        <TextField
-          label="File name"
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={renameFile}
-          autoFocus
-          selectTextOnFocus
-          enterKeyHint="done"
-          hint={`${countCodePoints(normalizeName(text))} of ${MAX_NAME_LENGTH} characters`}
-          error={problem === null ? failure : PROBLEM_MESSAGES[problem]}
-        />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard the new name?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </>
+    <InputSheet
+      title="Rename file"
+      submitLabel="Rename"
+      isValid={problem === null}
+      isDirty={text !== file.name}
+      discardTitle="Discard the new name?"
+      onSubmit={renameFile}
+      onClose={onClose}
+    >
+      <TextField
+        label="File name"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={renameFile}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        hint={`${countCodePoints(normalizeName(text))} of ${MAX_NAME_LENGTH} characters`}
+        error={problem === null ? failure : PROBLEM_MESSAGES[problem]}
+      />
+    </InputSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { parseIntegerInRange } from '@/domain/numberInput';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { InputSheet } from '@/ui/InputSheet';
 import { TextField } from '@/ui/TextField';
 
 const INTERVAL_RANGE_S = { min: 1, max: 3600 };
@@ -18,20 +18,21 @@ export function IntervalSheet({ initialIntervalS, onChange, onClose }: IntervalS
   const [text, setText] = useState(String(initialIntervalS));
   const intervalS = parseIntegerInRange(text, INTERVAL_RANGE_S);
 
-  function confirm(): void {
+  function submitInterval(): void {
     if (intervalS === null) return;
     onChange(intervalS);
     onClose();
   }
 
   return (
-    <ConfirmSheet
+    <InputSheet
       title="Logging interval"
       subtitle="A shorter interval shows more detail and fills the memory sooner"
-      confirmLabel="Done"
-      isConfirmDisabled={intervalS === null}
-      onConfirm={confirm}
-      onCancel={onClose}
+      submitLabel="Done"
+      isValid={intervalS !== null}
+      isDirty={text !== String(initialIntervalS)}
+      onSubmit={submitInterval}
+      onClose={onClose}
     >
       <TextField
         label="Time between records"
@@ -41,10 +42,10 @@ export function IntervalSheet({ initialIntervalS, onChange, onClose }: IntervalS
         selectTextOnFocus
         value={text}
         onChangeText={setText}
-        onSubmitEditing={confirm}
+        onSubmitEditing={submitInterval}
         hint={INTERVAL_HINT}
         error={intervalS === null && text !== '' ? `Enter a whole number, ${INTERVAL_HINT}` : null}
       />
-    </ConfirmSheet>
+    </InputSheet>
   );
 }

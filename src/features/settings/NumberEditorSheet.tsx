@@ -4,11 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { parseScaledInteger, toggleSign } from '@/domain/numberInput';
 import { unscaleSettingValue } from '@/domain/settings/catalogue';
 import { isSettingValueValid } from '@/domain/settings/validation';
-import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { formatCount } from '@/ui/formatNumber';
 import { IconButton } from '@/ui/IconButton';
-import { Sheet } from '@/ui/Sheet';
+import { InputSheet } from '@/ui/InputSheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
@@ -20,7 +18,6 @@ export function NumberEditorSheet({ param, onSubmit, onClose }: EditorSheetProps
   const { decimals } = definition;
   const [initialText] = useState(unscaleSettingValue(definition, pendingValue ?? value).toFixed(decimals));
   const [text, setText] = useState(initialText);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const scaledValue = parseScaledInteger(text, decimals);
   const isValid = scaledValue !== null && isSettingValueValid(definition, param, scaledValue);
   const rangeHint = `Allowed: ${formatRange(param)}`;
@@ -37,47 +34,33 @@ export function NumberEditorSheet({ param, onSubmit, onClose }: EditorSheetProps
   }
 
   return (
-    <>
-      <Sheet
-        title={name}
-        subtitle={`Device has ${formatValue(param, value)}`}
-        onClose={() => (text === initialText ? onClose() : setIsConfirmingDiscard(true))}
-        footer={
-          <ButtonRow>
-            <Button label="Cancel" variant="secondary" onPress={onClose} style={BUTTON_ROW_ITEM} />
-            <Button label="Set" isDisabled={!isValid} onPress={submitValue} style={BUTTON_ROW_ITEM} />
-          </ButtonRow>
+    <InputSheet
+      title={name}
+      subtitle={`Device has ${formatValue(param, value)}`}
+      submitLabel="Set"
+      isValid={isValid}
+      isDirty={text !== initialText}
+      onSubmit={submitValue}
+      onClose={onClose}
+    >
+      <TextField
+        label="New value"
+        unit={definition.unit}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitValue}
+        inputMode={decimals === 0 ? 'numeric' : 'decimal'}
+        autoFocus
+        selectTextOnFocus
+        hint={rangeHint}
+        error={getError()}
+        trailing={
+          min < 0 && (
+            <IconButton icon={Diff} label="Change sign" color="accent" onPress={() => setText(toggleSign(text))} />
+          )
         }
-      >
-        <TextField
-          label="New value"
-          unit={definition.unit}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={submitValue}
-          inputMode={decimals === 0 ? 'numeric' : 'decimal'}
-          autoFocus
-          selectTextOnFocus
-          hint={rangeHint}
-          error={getError()}
-          trailing={
-            min < 0 && (
-              <IconButton icon={Diff} label="Change sign" color="accent" onPress={() => setText(toggleSign(text))} />
-            )
-          }
-        />
-        <Text color="textSecondary">{definition.help}</Text>
-      </Sheet>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard the typed value?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </>
+      />
+      <Text color="textSecondary">{definition.help}</Text>
+    </InputSheet>
   );
 }
