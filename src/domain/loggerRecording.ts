@@ -20,12 +20,6 @@ const GAP_VALUES: SampleValues = {
 const MAX_STEP_INTERVALS = 1.5;
 const MIN_INTERVAL_MS = 1000;
 
-export interface LoggerRecording {
-  recording: Recording;
-  /** How often the device's clock failed to advance between two records. The later times are shifted. */
-  clockResetCount: number;
-}
-
 /** Returns the median step. The configured interval cannot serve: it may have changed since the recording. */
 function inferIntervalMs(records: readonly LoggerRecord[]): number {
   const stepsMs = records
@@ -34,33 +28,42 @@ function inferIntervalMs(records: readonly LoggerRecord[]): number {
   return stepsMs.length === 0 ? MIN_INTERVAL_MS : computeMedian(stepsMs);
 }
 
-/**
- * Converts logger records, in index order, to a recording whose times ascend. Missing time becomes a gap. Where the
- * clock went back, the later records continue after a gap of one sample.
- */
-export function convertLoggerRecords(records: readonly LoggerRecord[], device: DeviceIdentity): LoggerRecording {
-  const intervalMs = inferIntervalMs(records);
+/** Starts a new segment at each record that is earlier than the one before it. */
+function splitAtClockResets(records: readonly LoggerRecord[]): LoggerRecord[][] {
+  const startIndexes = records.flatMap(({ at }, index) =>
+    at.epochMs < (records[index - 1]?.at.epochMs ?? Infinity) ? [index] : [],
+  );
+  return startIndexes.map((startIndex, segmentIndex) => records.slice(startIndex, startIndexes[segmentIndex + 1]));
+}
+
+function convertSegment(records: readonly LoggerRecord[], intervalMs: number, device: DeviceIdentity): Recording {
+  const timeOrigin = records[0]?.at ?? null;
   const samples: Sample[] = [];
-  let clockResetCount = 0;
-  let timeMs = 0;
-  records.forEach(({ at, values }, index) => {
-    const previousRecord = records[index - 1];
-    if (previousRecord !== undefined) {
-      const clockStepMs = at.epochMs - previousRecord.at.epochMs;
-      if (clockStepMs <= 0) clockResetCount++;
-      const stepMs = clockStepMs > 0 ? clockStepMs : 2 * intervalMs;
-      if (stepMs > MAX_STEP_INTERVALS * intervalMs) samples.push({ t: timeMs + intervalMs, ...GAP_VALUES });
-      timeMs += stepMs;
+  for (const { at, values } of records) {
+    const timeMs = at.epochMs - (timeOrigin?.epochMs ?? 0);
+    const previousTimeMs = samples.at(-1)?.t ?? timeMs;
+    if (timeMs - previousTimeMs > MAX_STEP_INTERVALS * intervalMs) {
+      samples.push({ t: previousTimeMs + intervalMs, ...GAP_VALUES });
     }
     samples.push({ t: timeMs, ...values });
-  });
-  const recording = {
+  }
+  return {
     ...transposeSamples(samples),
-    timeOrigin: records[0]?.at ?? null,
+    timeOrigin,
     device,
     trip: null,
     ratedCurrentA: null,
     waveformFrequencyHz: null,
   };
-  return { recording, clockResetCount };
+}
+
+/**
+ * Converts logger records, in index order, and keeps the stored time of each. Missing time becomes a gap. The times of
+ * a recording cannot decrease, so a new recording starts wherever the clock went back. One with no channel is omitted.
+ */
+export function convertLoggerRecords(records: readonly LoggerRecord[], device: DeviceIdentity): Recording[] {
+  const intervalMs = inferIntervalMs(records);
+  return splitAtClockResets(records)
+    .map((segment) => convertSegment(segment, intervalMs, device))
+    .filter(({ channels }) => channels.length > 0);
 }

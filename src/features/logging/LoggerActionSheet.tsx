@@ -50,7 +50,7 @@ const ACTIONS: Record<LoggerAction, ActionDefinition> = {
 interface LoggerActionSheetProps {
   logger: Logger;
   action: LoggerAction;
-  /** True when a saved file holds the whole stored recording. */
+  /** True when saved files hold the whole stored recording. */
   isRecordingSaved: boolean;
   onDownload: () => void;
   onClose: () => void;
@@ -74,9 +74,7 @@ export function LoggerActionSheet({
 
   function getMessage(): string | undefined {
     if (action === 'stop') return 'The records stay on the device. The motor is not affected.';
-    if (parameters === null) return undefined;
-    const note = action === 'start' && countEdits(state) > 0 ? ' Your changes are written first.' : '';
-    return `${describeParameters(parameters)}.${note}`;
+    return parameters === null ? undefined : describeParameters(parameters);
   }
 
   async function confirm(): Promise<void> {

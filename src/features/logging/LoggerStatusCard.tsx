@@ -23,7 +23,8 @@ const RING_SIZE = 96;
 const LOGGING_STATE_LABELS = { idle: 'Idle', recording: 'Recording' };
 
 function describeMemory({ state, stopMode }: LoggingConfig, durationS: number | null): string {
-  const duration = durationS === null ? PLACEHOLDER : formatDuration(durationS).replace(' ', '\u00A0');
+  if (durationS === null) return 'Capacity unknown';
+  const duration = formatDuration(durationS).replace(' ', '\u00A0');
   if (state !== 'recording') return `Memory holds ${duration}`;
   if (durationS !== 0) return `Memory full in ${duration}`;
   return stopMode === 'manual' ? 'Overwriting the oldest records' : 'Memory is full';
@@ -70,7 +71,10 @@ export function LoggerStatusCard({ logger, config, onStart, onStop }: LoggerStat
             {...(isCurrent && isRecording && { tone: 'success', icon: CircleDot })}
           />
           <Text variant="row">{describeMemory(config, computeMemoryDurationS(state))}</Text>
-          <Text variant="caption" color="textSecondary">{`at one record every ${formatQuantity(intervalS, 's')}`}</Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+          >{`at one record every\u00A0${formatQuantity(intervalS, 's')}`}</Text>
         </View>
       </View>
       <ButtonRow>

@@ -12,7 +12,8 @@ import { describeDeviceError } from '../dashboard/describeDeviceError';
 import { DeviceScreen } from '../dashboard/DeviceScreen';
 import { useLeaveWarning } from '../dashboard/LeaveGuard';
 import { ClockBanner } from '../logs/ClockBanner';
-import { useTransfer } from '../transfer/useTransfer';
+import { TransferCard } from '../transfer/TransferCard';
+import { useTransfer, useTransferStatus } from '../transfer/useTransfer';
 import { Logger } from './logger';
 import { LoggerActionSheet } from './LoggerActionSheet';
 import type { LoggerAction } from './loggerAvailability';
@@ -27,6 +28,7 @@ import { useRecordingDownload } from './useRecordingDownload';
 export function LoggingScreen(): ReactElement {
   const session = useSession();
   const transfer = useTransfer();
+  const transferStatus = useTransferStatus(transfer);
   const [logger] = useState(() => new Logger(session, transfer));
   const state = useStore(logger.store);
   const isConnected = useSessionState(({ link }) => link === 'connected');
@@ -64,12 +66,26 @@ export function LoggingScreen(): ReactElement {
     );
   }
 
+  function renderFooter(): ReactElement | null {
+    const showsTransfer = transferStatus === 'running' || transferStatus === 'failed';
+    const showsEdits = editCount > 0 && transferStatus !== 'running';
+    if (!showsTransfer && !showsEdits) return null;
+    return (
+      <>
+        <TransferCard
+          transfer={transfer}
+          title="Downloading the recording"
+          recordName="record"
+          onRetry={downloadAndSave}
+          isFrameless
+        />
+        {showsEdits && <PendingEditsFooter logger={logger} editCount={editCount} onWrite={() => setAction('write')} />}
+      </>
+    );
+  }
+
   return (
-    <DeviceScreen
-      footer={
-        editCount > 0 && <PendingEditsFooter logger={logger} editCount={editCount} onWrite={() => setAction('write')} />
-      }
-    >
+    <DeviceScreen footer={renderFooter()}>
       {isOutcomeUnknown && (
         <Banner
           title="Recording state unknown"
@@ -79,7 +95,7 @@ export function LoggingScreen(): ReactElement {
       {isConnected && readError !== null && (
         <Banner
           tone="danger"
-          title="Could not read the logging state"
+          title="Logging state not read"
           message={describeDeviceError(readError)}
           action={{ label: 'Retry', onPress: () => void logger.refresh() }}
         />

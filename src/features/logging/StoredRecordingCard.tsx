@@ -14,10 +14,9 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 
 import { useFileList } from '../files/useFileList';
-import { TransferCard } from '../transfer/TransferCard';
 import { useTransferStatus } from '../transfer/useTransfer';
 import type { Logger } from './logger';
-import { getStoredCount, type LoggerDownload, type LoggerState } from './loggerState';
+import { getStoredCount, type LoggerDownload, type LoggerState, type SavedDownload } from './loggerState';
 import type { RecordingDownload } from './useRecordingDownload';
 
 interface StoredRecordingCardProps extends Pick<RecordingDownload, 'downloadAndSave' | 'isSaving'> {
@@ -78,49 +77,44 @@ function UnsavedDownloadCard({
 
 function describeStoredRecords(state: LoggerState): string {
   const storedCount = getStoredCount(state);
-  if (state.isCurrent && state.config?.state === 'recording') return 'The records so far, as a graph file';
-  if (storedCount === null) return 'Saves it as a graph file';
-  return storedCount === 0 ? 'The device holds no recording' : `${formatCount(storedCount, 'record')}, as a graph file`;
+  if (state.isCurrent && state.config?.state === 'recording') return 'The records so far';
+  if (storedCount === null) return 'As a graph file';
+  return storedCount === 0 ? 'The device holds no recording' : `${formatCount(storedCount, 'record')}, as a graph`;
 }
 
-function describeSavedDownload({ range, recordCount, clockResetCount }: Omit<LoggerDownload, 'recording'>): string {
+function describeSavedDownload({ fileIds, range, recordCount }: SavedDownload): string {
   const overwrittenCount = range.endIndex - range.firstIndex - recordCount;
   return [
     `Saved ${formatCount(recordCount, 'record')}`,
+    fileIds.length > 1 && `In ${fileIds.length} files, because the device’s clock went back`,
     overwrittenCount > 0 && `${formatNumber(overwrittenCount)} overwritten during the download`,
-    clockResetCount > 0 && 'The device’s clock went back, so later times are shifted',
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-/** Offers the download, shows its progress, and then links to the saved file. */
+/** Offers the download, and then links to the saved file, or to Files when there are several. */
 export function StoredRecordingCard(props: StoredRecordingCardProps): ReactElement {
   const { logger, downloadAndSave } = props;
   const state = useStore(logger.store);
-  const transferStatus = useTransferStatus(logger.transfer);
+  const isDownloading = useTransferStatus(logger.transfer) === 'running';
   const isConnected = useSessionState(({ link }) => link === 'connected');
   const { unsavedDownload, savedDownload } = state;
-  const savedFile = useFileList().find(({ id }) => id === savedDownload?.fileId);
+  const savedFile = useFileList().find(({ id }) => savedDownload?.fileIds.includes(id));
+
+  function getSubtitle(): string {
+    if (isDownloading) return 'Downloading…';
+    return isConnected ? describeStoredRecords(state) : 'No link to the device';
+  }
 
   if (unsavedDownload !== null) return <UnsavedDownloadCard {...props} download={unsavedDownload} />;
-  if (transferStatus === 'running' || transferStatus === 'failed') {
-    return (
-      <TransferCard
-        transfer={logger.transfer}
-        title="Downloading the recording"
-        recordName="record"
-        onRetry={downloadAndSave}
-      />
-    );
-  }
   return (
     <CardGroup>
       <ListRow
         title="Download recording"
-        subtitle={isConnected ? describeStoredRecords(state) : 'No link to the device'}
+        subtitle={getSubtitle()}
         leading={<IconTile icon={Download} tone="accent" />}
-        isDisabled={!isConnected || getStoredCount(state) === 0}
+        isDisabled={isDownloading || !isConnected || getStoredCount(state) === 0}
         hasChevron
         onPress={downloadAndSave}
       />
@@ -130,7 +124,7 @@ export function StoredRecordingCard(props: StoredRecordingCardProps): ReactEleme
           subtitle={describeSavedDownload(savedDownload)}
           leading={<IconTile icon={ChartLine} tone="success" />}
           hasChevron
-          onPress={() => router.navigate(`/files/${savedFile.id}`)}
+          onPress={() => router.navigate(savedDownload.fileIds.length > 1 ? '/files' : `/files/${savedFile.id}`)}
         />
       )}
     </CardGroup>

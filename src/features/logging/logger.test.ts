@@ -3,7 +3,7 @@ import { advanceUntilSettled, connectSession } from '../../../test/helpers/conne
 import { Transfer } from '../transfer/transfer';
 import { Logger } from './logger';
 import { getLoggerDisabledReason, RECORDING_REASON, STALE_REASON } from './loggerAvailability';
-import { computeMemoryDurationS, getSavedFileId } from './loggerState';
+import { computeMemoryDurationS, getSavedFileIds } from './loggerState';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -64,6 +64,28 @@ describe('parameters', () => {
     faults.loseNextRequest('setLogging');
 
     expect(await advanceUntilSettled(logger.startRecording())).toBe('not_applied');
+    expect(countRequests('startLogging')).toBe(0);
+  });
+
+  async function dropLinkDuringWrite() {
+    const fixture = await watchLogger();
+    fixture.logger.editParameters(EDITS);
+    fixture.device.requestReceived.subscribe(({ command }) => {
+      if (command === 'setLogging') setTimeout(() => fixture.link.dropConnection(), 0);
+    });
+    return fixture;
+  }
+
+  test('have an unknown outcome when the link drops before the read-back', async () => {
+    const { logger } = await dropLinkDuringWrite();
+
+    expect(await advanceUntilSettled(logger.writeEdits())).toBe('unknown');
+  });
+
+  test('prevent the start while their outcome is unknown', async () => {
+    const { logger, countRequests } = await dropLinkDuringWrite();
+
+    await expect(advanceUntilSettled(logger.startRecording())).rejects.toMatchObject({ code: 'no_response' });
     expect(countRequests('startLogging')).toBe(0);
   });
 
@@ -166,7 +188,10 @@ describe('a download', () => {
   test('equals the device’s recording after a link loss', async () => {
     const fixture = await watchLogger();
 
-    const { recording, isPartial } = await interruptDownload(fixture, () => fixture.link.dropConnection());
+    const {
+      recordings: [recording],
+      isPartial,
+    } = await interruptDownload(fixture, () => fixture.link.dropConnection());
 
     const expectedCurrents = fixture.device.getLoggerRecords().map(({ values }) => expect.closeTo(values.iA, 1));
     expect([...recording.channels[0].values]).toEqual(expectedCurrents);
@@ -177,7 +202,10 @@ describe('a download', () => {
     const fixture = await watchLogger();
     const lastRecordS = fixture.device.getLoggerRecords().at(-1).atS;
 
-    const { recording, isPartial } = await interruptDownload(fixture, () => {
+    const {
+      recordings: [recording],
+      isPartial,
+    } = await interruptDownload(fixture, () => {
       fixture.link.dropConnection();
       fixture.device.startLogging();
     });
@@ -197,7 +225,10 @@ describe('a download', () => {
     };
     await spendInBackground(300_000);
 
-    const { recording, isPartial } = await interruptDownload(fixture, () => spendInBackground(200_000));
+    const {
+      recordings: [recording],
+      isPartial,
+    } = await interruptDownload(fixture, () => spendInBackground(200_000));
 
     expect(recording.channels[0].values.filter(Number.isNaN)).toHaveLength(1);
     expect(isPartial).toBe(false);
@@ -213,13 +244,14 @@ describe('a download', () => {
 
   test('counts as saved only until the device holds another recording', async () => {
     const { logger, getLoggerState } = await watchLogger({ preset: 'fast' });
-    logger.markSaved(await advanceUntilSettled(logger.downloadRecording()), 'file-1');
-    expect(getSavedFileId(getLoggerState())).toBe('file-1');
+    await advanceUntilSettled(logger.downloadRecording());
+    logger.markSaved('file-1');
+    expect(getSavedFileIds(getLoggerState())).toEqual(['file-1']);
 
     await advanceUntilSettled(logger.startRecording());
     await advanceUntilSettled(logger.stopRecording());
     await jest.advanceTimersByTimeAsync(3000);
 
-    expect(getSavedFileId(getLoggerState())).toBeNull();
+    expect(getSavedFileIds(getLoggerState())).toBeNull();
   });
 });

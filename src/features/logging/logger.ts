@@ -22,7 +22,7 @@ import {
 
 const REFRESH_INTERVAL_MS = 2000;
 
-/** `not_applied`: the read-back differs from the request. `unknown`: neither the request nor the read-back was answered. */
+/** `not_applied`: the read-back differs from the request. `unknown`: the device may hold either value. */
 export type LoggerOutcome = 'confirmed' | 'not_applied' | 'unknown';
 
 /** The device's interval recorder: its parameters, its state and the download of its recording. */
@@ -88,14 +88,15 @@ export class Logger {
     const parameters = getEditedParameters(state);
     if (parameters === null) throw new DeviceError('not_sent', 'stopMode is unknown; expected manual or full');
     await waitForResponse(this.session.client.setLogging(parameters));
-    await this.readConfig();
+    if ((await this.readBackConfig()) === null) return 'unknown';
     return countEdits(this.store.getState()) === 0 ? 'confirmed' : 'not_applied';
   }
 
   /** Writes the edits, and starts only when the device holds them. Starting erases the stored recording. */
   async startRecording(): Promise<LoggerOutcome> {
     const writeOutcome = await this.writeEdits();
-    if (writeOutcome !== 'confirmed') return writeOutcome;
+    if (writeOutcome === 'not_applied') return writeOutcome;
+    if (writeOutcome === 'unknown') throw new DeviceError('no_response', 'the logging parameters were not read back');
     if (this.store.getState().config?.state === 'recording') {
       throw new DeviceError('refused', 'the logging state is recording; expected idle', 'recording');
     }
@@ -113,9 +114,17 @@ export class Logger {
     return download;
   }
 
-  markSaved({ range, recordCount, clockResetCount, isPartial }: LoggerDownload, fileId: string): void {
-    const savedDownload = isPartial ? null : { range, recordCount, clockResetCount, isPartial, fileId };
-    this.store.setState({ unsavedDownload: null, savedDownload });
+  /** Records that the file `fileId` holds the next recording of the unsaved download. */
+  markSaved(fileId: string): void {
+    const download = this.store.getState().unsavedDownload;
+    if (download === null) return;
+    const { recordings, range, recordCount, isPartial } = download;
+    const fileIds = [...download.fileIds, fileId];
+    this.store.setState(
+      fileIds.length < recordings.length
+        ? { unsavedDownload: { ...download, fileIds } }
+        : { unsavedDownload: null, savedDownload: isPartial ? null : { fileIds, range, recordCount } },
+    );
   }
 
   discardDownload(): void {
@@ -143,6 +152,17 @@ export class Logger {
     return config;
   }
 
+  /** Resolves to null when the read fails. */
+  private async readBackConfig(): Promise<LoggingConfig | null> {
+    try {
+      return await this.readConfig();
+    } catch (error) {
+      if (!(error instanceof DeviceError)) throw error;
+      this.markStale();
+      return null;
+    }
+  }
+
   private readStoredRange(signal?: AbortSignal): Promise<IndexRange> {
     return readTableRange((options) => this.session.client.readLoggerRecords(options), signal);
   }
@@ -152,13 +172,9 @@ export class Logger {
     const isAcknowledged = await waitForResponse(request);
     this.markStale();
     this.store.setState({ isOutcomeUnknown: !isAcknowledged });
-    try {
-      const { state } = await this.readConfig();
-      return state === expectedState ? 'confirmed' : 'not_applied';
-    } catch (error) {
-      if (!(error instanceof DeviceError)) throw error;
-      return isAcknowledged ? 'confirmed' : 'unknown';
-    }
+    const config = await this.readBackConfig();
+    if (config === null) return isAcknowledged ? 'confirmed' : 'unknown';
+    return config.state === expectedState ? 'confirmed' : 'not_applied';
   }
 
   private async readRecording(options: Required<TransferOptions>): Promise<LoggerDownload> {
@@ -169,7 +185,8 @@ export class Logger {
       throw new DeviceError('refused', `no record from index ${range.firstIndex} is stored`, 'no_such_record');
     }
     return {
-      ...convertLoggerRecords(records, getDeviceIdentity(this.session.store.getState().info)),
+      recordings: convertLoggerRecords(records, getDeviceIdentity(this.session.store.getState().info)),
+      fileIds: [],
       range,
       recordCount: records.length,
       isPartial: gaps.some((gap) => gap.endIndex >= range.endIndex),

@@ -1,15 +1,21 @@
 import { isUnknownEnumValue } from '@/domain/enumValue';
-import type { LoggerRecording } from '@/domain/loggerRecording';
 import type { LoggingConfig, LoggingParameters } from '@/domain/logging';
+import type { Recording } from '@/domain/recording';
 import type { IndexRange } from '@/domain/transfer';
 
-export interface LoggerDownload extends LoggerRecording {
+export interface LoggerDownload {
+  /** One for each file. There are several when the device's clock went back. */
+  recordings: Recording[];
+  /** The files that hold the first `fileIds.length` of `recordings`. */
+  fileIds: string[];
   /** The indexes that the device held when the download started. */
   range: IndexRange;
   recordCount: number;
-  /** True when the device erased the recording during the download, so that `recording` is only its beginning. */
+  /** True when the device erased the recording during the download, so that `recordings` is only its beginning. */
   isPartial: boolean;
 }
+
+export type SavedDownload = Pick<LoggerDownload, 'fileIds' | 'range' | 'recordCount'>;
 
 export interface LoggerState {
   /** The latest configuration, however old. Null before the first response. */
@@ -26,7 +32,7 @@ export interface LoggerState {
   isOutcomeUnknown: boolean;
   unsavedDownload: LoggerDownload | null;
   /** The latest complete download that was saved, without its samples. */
-  savedDownload: (Omit<LoggerDownload, 'recording'> & { fileId: string }) | null;
+  savedDownload: SavedDownload | null;
 }
 
 export const INITIAL_LOGGER_STATE: LoggerState = {
@@ -74,9 +80,11 @@ export function getStoredCount({ storedRange }: LoggerState): number | null {
   return storedRange && storedRange.endIndex - storedRange.firstIndex;
 }
 
-/** Returns the id of the file that holds the whole stored recording, or null when none was saved in this session. */
-export function getSavedFileId({ storedRange, savedDownload }: LoggerState): string | null {
-  return savedDownload !== null && savedDownload.range.endIndex === storedRange?.endIndex ? savedDownload.fileId : null;
+/** Returns the ids of the files that hold the whole stored recording, or null when this session has not saved it. */
+export function getSavedFileIds({ storedRange, savedDownload }: LoggerState): string[] | null {
+  return savedDownload !== null && savedDownload.range.endIndex === storedRange?.endIndex
+    ? savedDownload.fileIds
+    : null;
 }
 
 /**
