@@ -87,6 +87,25 @@ describe('editing', () => {
     expect(getWriteButton()).toBeDisabled();
   });
 
+  test('lists a setting with its value, unit and range', async () => {
+    await renderGroup('Current');
+
+    expect(screen.getByRole('button', { name: 'Rated current, 14.0 A' })).toHaveTextContent(/1\.0–125\.0 A/);
+  });
+
+  test.each([
+    ['an enum', 'Overload trip class', 'Class 20'],
+    ['a bool', 'Tank low protection', 'Off'],
+  ])('edits %s by choosing an option', async (_title, name, option) => {
+    await renderSettings();
+    await typeText('Search settings', name);
+    await pressButton(new RegExp(`^${name},`));
+
+    fireEvent.press(screen.getByRole('radio', { name: option }));
+
+    expect(screen.getByRole('button', { name: `${name}, ${option}, pending` })).toBeOnTheScreen();
+  });
+
   test('asks before the back button discards a typed value', async () => {
     await renderGroup('Current');
     await pressButton(/^Rated current,/);
@@ -200,6 +219,17 @@ describe('writing', () => {
     expect(device.getSetting('ratedCurrent')).toBe(145);
     expect(screen.getByRole('button', { name: 'Rated current, 14.5 A' })).toBeOnTheScreen();
     expect(screen.queryByText('Pending')).toBeNull();
+  });
+
+  test('reviews against a value that has changed at the panel', async () => {
+    const { device } = await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+    device.setSetting('ratedCurrent', 160);
+
+    await pressButton('Write to device');
+    await advanceTime(READ_TIME_MS);
+
+    expect(screen.getByLabelText('Rated current: 16.0 A to 14.5 A')).toBeOnTheScreen();
   });
 
   test('reviews a revert without asking for the password again', async () => {

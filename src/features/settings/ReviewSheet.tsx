@@ -52,7 +52,7 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactElement 
       {linkChanges.length > 0 && (
         <Banner
           title="This can drop the link"
-          message={`After a change of ${formatNames(linkChanges)}, you may have to move closer to reconnect.`}
+          message={`After changing ${formatNames(linkChanges)}, you may have to move closer.`}
         />
       )}
       <CardGroup>

@@ -49,6 +49,12 @@ export function WriteBar(): ReactElement {
   const { title, detail } = getSummary(state, problem === null ? disabledReason : 'Correct this first');
   const offersRevert = activeWrite === null && pendingValues.size === 0 && lastWrite?.some(isRevertible);
 
+  function openReview(): void {
+    // The old values and the contradiction check must include changes made at the device's panel.
+    void deviceSettings.refreshSettings();
+    setIsReviewing(true);
+  }
+
   return (
     <>
       {problem !== null && (
@@ -78,7 +84,7 @@ export function WriteBar(): ReactElement {
             icon={Upload}
             isDisabled={disabledReason !== null}
             accessibilityHint={disabledReason ?? undefined}
-            onPress={() => setIsReviewing(true)}
+            onPress={openReview}
           />
         )}
       </View>

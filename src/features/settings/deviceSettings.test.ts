@@ -68,6 +68,17 @@ describe('reading', () => {
     expect(getParam('dryRunDelay').pendingValue).toBe(5);
   });
 
+  test('reads the settings again after a return to the foreground', async () => {
+    const { device, manager, getState } = await connectSettings();
+    manager.setForeground(false);
+    device.setSetting('ratedCurrent', 160);
+
+    manager.setForeground(true);
+    await jest.advanceTimersByTimeAsync(READ_TIME_MS);
+
+    expect(getRatedCurrentA(getState())).toBe(16);
+  });
+
   test('has no rated current for a device that lacks the setting', async () => {
     const { getState } = await connectSettings({ settings: { ratedCurrent: null } });
 

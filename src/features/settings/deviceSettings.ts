@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getDeviceIdentity } from '@/domain/device';
 import { DeviceError, isDeviceError } from '@/domain/deviceError';
 import { getPendingChanges, isRevertible } from '@/domain/settings/settingChange';
 import { findSetting, type SettingValue } from '@/domain/settings/settingRecord';
@@ -27,7 +28,7 @@ export class DeviceSettings {
 
   constructor(private readonly session: Session) {}
 
-  /** Reads the settings after the first status of each connection, until the returned function is called. */
+  /** Reads the settings after the first status of each connection and of each return to the foreground, until the returned function is called. */
   start(): Unsubscribe {
     const unsubscribe = this.session.store.subscribe((state) => this.handleSessionState(state));
     this.handleSessionState(this.session.store.getState());
@@ -109,12 +110,14 @@ export class DeviceSettings {
     }
   }
 
-  private handleSessionState({ link, status }: SessionState): void {
+  private handleSessionState({ link, status, isForeground }: SessionState): void {
     const { isSnapshotCurrent, readError } = this.store.getState();
     if (link !== 'connected') {
       this.cancelRead();
       this.store.setState({ isSnapshotCurrent: false, readError: null });
       this.updateActiveWrite({ isInterrupted: true });
+    } else if (!isForeground) {
+      this.store.setState({ isSnapshotCurrent: false });
     } else if (status !== null && !isSnapshotCurrent && readError === null) {
       void this.refreshSettings();
     }
@@ -125,8 +128,7 @@ export class DeviceSettings {
     try {
       const settings = await this.session.client.readSettings({ signal });
       if (signal.aborted) return;
-      const { name, type, serial, firmware } = this.session.store.getState().info;
-      const device = { name, type, serial, firmware };
+      const device = getDeviceIdentity(this.session.store.getState().info);
       const readAt = createTimestamp(Date.now());
       this.store.setState((state) => applySnapshot(state, { kind: 'settings', device, readAt, settings }));
     } catch (error) {
