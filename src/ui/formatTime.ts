@@ -123,3 +123,8 @@ export function formatCountdown(remainingS: number): string {
   const seconds = padTwoDigits(totalS % 60);
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
+
+/** Keeps a date or a time on one line when the text around it wraps. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

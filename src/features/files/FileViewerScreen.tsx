@@ -12,7 +12,7 @@ import type { SavedFile } from '@/storage/schema';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatBytes } from '@/ui/formatNumber';
-import { formatDate, formatTime } from '@/ui/formatTime';
+import { formatDate, formatTime, preventLineBreaks } from '@/ui/formatTime';
 import { IconButton } from '@/ui/IconButton';
 import { ProgressBar } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
@@ -33,7 +33,7 @@ function describeOrigin(file: SavedFile, content: FileContent | null): string {
   const time = content && getContentTime(content);
   return [
     file.deviceName ?? FILE_KINDS[file.kind].label,
-    time && `${formatDate(time)} ${formatTime(time)}`.replaceAll(' ', '\u00A0'),
+    time && preventLineBreaks(`${formatDate(time)} ${formatTime(time)}`),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -64,7 +64,12 @@ export function ApplyPlanView({
 
   if (shared.length + perDevice.length + inapplicable.length === 0) {
     return (
-      <EmptyState icon={CircleCheck} tone="success" title="No differences" message="The device matches the file." />
+      <EmptyState
+        icon={CircleCheck}
+        tone="success"
+        title="No differences"
+        message="The values last read match the file."
+      />
     );
   }
   return (

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
-import { formatDate, formatTime } from '@/ui/formatTime';
+import { formatDate, formatTime, preventLineBreaks } from '@/ui/formatTime';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { SPACING, type ColorName } from '@/ui/theme';
@@ -17,7 +17,7 @@ type Side = Pick<LoadedSettingsFile, 'name' | 'device' | 'readAt' | 'warnings'>;
 
 function SideRow({ side, icon, color }: { side: Side; icon: LucideIcon; color: ColorName }): ReactElement {
   const { name, device, readAt } = side;
-  const details = [device.name, device.serial, `${formatDate(readAt)} ${formatTime(readAt)}`];
+  const details = [device.name, device.serial, preventLineBreaks(`${formatDate(readAt)} ${formatTime(readAt)}`)];
   return (
     <View accessible style={styles.side}>
       <Icon icon={icon} color={color} />

@@ -13,7 +13,7 @@ import type { SavedFile } from '@/storage/schema';
 import { Button } from '@/ui/Button';
 import { CardRow } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { formatDate } from '@/ui/formatTime';
+import { formatDate, preventLineBreaks } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { CONTENT_PADDING, Screen } from '@/ui/Screen';
@@ -40,7 +40,9 @@ export function SettingsFilePicker({ subtitle, files, onPick }: SettingsFilePick
       <CardRow isFirst={index === 0} isLast={index === matches.length - 1}>
         <ListRow
           title={file.name}
-          subtitle={[file.deviceName, formatDate(createTimestamp(file.createdAt))].filter(Boolean).join(' · ')}
+          subtitle={[file.deviceName, preventLineBreaks(formatDate(createTimestamp(file.createdAt)))]
+            .filter(Boolean)
+            .join(' · ')}
           leading={<IconTile icon={icon} tone={tone} />}
           hasChevron
           onPress={() => onPick(file)}
