@@ -65,6 +65,36 @@ test('asks which events to save while a filter is on', async () => {
   expect(await getSavedRows(app)).toHaveLength(1 + countTrips(app.device));
 });
 
+test.each([
+  ['Trips', /^Trip: /],
+  ['Commands', / command, /],
+  ['Settings', / changed, /],
+  ['Power', /^Power (lost|restored), /],
+])('lists only its own events under the %s filter', async (filterName, expectedName) => {
+  await renderFiles({ 'Event log.csv': LOG_CONTENT });
+  await pressButton('Event log');
+  await waitUntil(() => screen.getByText('Trip summary'));
+
+  await selectFilter(filterName);
+
+  expect(screen.getByRole('button', { name: /, \d+ Jan 2027/ })).toHaveAccessibleName(expectedName);
+});
+
+test('says that a saved log lacks events', async () => {
+  await renderFiles({ 'Event log.csv': { ...LOG_CONTENT, events: LOG_CONTENT.events.toSpliced(1, 1) } });
+
+  await pressButton('Event log');
+
+  expect(await waitUntil(() => screen.getByText('Some events are missing'))).toBeOnTheScreen();
+});
+
+test('has nothing to save for an empty log', async () => {
+  await openLogs({ eventCount: 0, tripRecordCount: 0, initialState: 'stopped' });
+
+  expect(screen.getByText('No events')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save to file' })).toBeDisabled();
+});
+
 test('shows a new setting change by itself, with the old and the new value', async () => {
   const { device } = await openLogs();
 

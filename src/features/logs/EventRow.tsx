@@ -11,6 +11,7 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { SIZES, SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { getEventAppearance } from './eventAppearance';
 import { describeEventValues } from './eventValues';
@@ -29,18 +30,23 @@ export const EventRow = memo(function EventRow({
   onPress,
   onOpenTrip,
 }: EventRowProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const title = describeEvent(event, deviceType);
   const dateTime = formatDateTime(event.at);
+  const time = formatTimeWithSeconds(event.at);
+  const valuesText = describeEventValues(event, deviceType);
   return (
     <ListRow
       title={title}
-      subtitle={describeEventValues(event, deviceType)}
+      subtitle={isNarrow ? `${time}\n${valuesText}` : valuesText}
       accessibilityLabel={`${title}, ${dateTime}`}
       leading={<IconTile {...getEventAppearance(event)} />}
       trailing={
-        <Text variant="caption" color="textSecondary" isTabular>
-          {formatTimeWithSeconds(event.at)}
-        </Text>
+        !isNarrow && (
+          <Text variant="caption" color="textSecondary" isTabular>
+            {time}
+          </Text>
+        )
       }
       onPress={() => onPress(event)}
     >

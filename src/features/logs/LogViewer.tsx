@@ -7,7 +7,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 import { DeviceCard } from '../files/DeviceCard';
-import { getEventName } from './logItems';
+import { getEventName, hasIndexGap } from './logItems';
 import { LogView } from './LogView';
 
 /** A saved log. */
@@ -24,7 +24,11 @@ export function LogViewer({ content }: { content: LogContent }): ReactElement {
         filter={filter}
         onFilterChange={savedFilter === null ? setFilter : null}
         header={
-          savedFilter !== null && (
+          savedFilter === null ? (
+            hasIndexGap(events) && (
+              <Banner title="Some events are missing" message="The event numbers in this file have a gap." />
+            )
+          ) : (
             <Banner tone="accent" title="Saved with a filter" message={`This file holds only the ${eventName}s.`} />
           )
         }

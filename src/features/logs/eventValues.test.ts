@@ -27,6 +27,11 @@ test.each([
     { kind: 'setting', settingCode: SETTING_CODES.ratedCurrent, oldValue: 135, newValue: 140 },
     'From 13.5 A to 14.0 A',
   ],
+  [
+    'a percentage as Settings shows it',
+    { kind: 'setting', settingCode: SETTING_CODES.currentUnbalanceLimit, oldValue: 20, newValue: 25 },
+    'From 20% to 25%',
+  ],
 ])('gives %s', (_title, event, expected) => {
   expect(describeEventValues(event, 'pump_controller').replaceAll('\u00A0', ' ')).toBe(expected);
 });

@@ -1,8 +1,10 @@
 import type { DeviceType } from '@/domain/device';
 import type { LogEvent } from '@/domain/logEvent';
 import { OVER_RANGE, SAMPLE_CHANNELS, type SampleValues } from '@/domain/measurement';
-import { formatSettingValue, getSettingDefinition } from '@/domain/settings/catalogue';
+import { getSettingDefinition } from '@/domain/settings/catalogue';
 import { formatNumber, NOT_MEASURED_LABEL, OVER_RANGE_LABEL } from '@/ui/formatNumber';
+
+import { formatValue } from '../settings/formatSetting';
 
 const SUMMARY_DECIMALS = { A: 1, V: 0 };
 
@@ -29,8 +31,7 @@ export function formatSettingChange(
   deviceType: DeviceType,
 ): { oldText: string; newText: string } {
   const definition = getSettingDefinition(deviceType, settingCode);
-  const format = (value: number): string => formatSettingValue(definition, value).replaceAll(' ', '\u00A0');
-  return { oldText: format(oldValue), newText: format(newValue) };
+  return { oldText: formatValue({ definition }, oldValue), newText: formatValue({ definition }, newValue) };
 }
 
 /** Returns the values that say most about `event`, in one line. */
