@@ -28,11 +28,19 @@ function analyzeIdleSupply(segments: readonly Segment[]): Finding {
  * with a fault decides. Returns null when `recording` has no three phase currents. The rules are in docs/findings.md.
  */
 export function analyzeRecording(recording: Recording): Finding | null {
+  const segments = iterateSegments(recording);
+  return segments && analyzeSegments([...segments], recording);
+}
+
+/** The first step of `analyzeRecording`, which reads every sample. It is lazy, so that a caller can pause it. */
+export function iterateSegments(recording: Recording): Iterable<Segment> | null {
   const { timesS, channels } = convertToRms(recording);
   const motorChannels = selectMotorChannels(channels);
-  if (!motorChannels) return null;
+  return motorChannels && splitIntoSegments(timesS, motorChannels);
+}
 
-  const segments = splitIntoSegments(timesS, motorChannels);
+/** The second step of `analyzeRecording`. */
+export function analyzeSegments(segments: readonly Segment[], recording: Recording): Finding {
   if (countSamples(segments) < MIN_SAMPLE_COUNT || sumDurationS(segments) < MIN_DURATION_S) {
     return createInconclusiveFinding('too_few_samples', null);
   }

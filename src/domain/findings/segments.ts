@@ -65,7 +65,7 @@ function measureSamples(channels: MotorChannels, indexes: readonly number[]): Op
 }
 
 /** Groups samples into segments. Omits single-sample spikes, and samples in which a phase current is missing. */
-export function splitIntoSegments(timesS: Float64Array, channels: MotorChannels): Segment[] {
+export function* splitIntoSegments(timesS: Float64Array, channels: MotorChannels): Iterable<Segment> {
   const [a, b, c] = [channels.currents.A.values, channels.currents.B.values, channels.currents.C.values];
   const isMeasured = (index: number): boolean =>
     !Number.isNaN((a[index] ?? NaN) + (b[index] ?? NaN) + (c[index] ?? NaN));
@@ -73,7 +73,6 @@ export function splitIntoSegments(timesS: Float64Array, channels: MotorChannels)
   const getTimeS = (index: number): number => timesS[Math.min(index, timesS.length - 1)] ?? NaN;
   const maxDurationS = Math.max(SEGMENT_DURATION_S, (getTimeS(Infinity) - getTimeS(0)) / STEADY_SEGMENT_COUNT);
 
-  const segments: Segment[] = [];
   let index = 0;
   while (index < timesS.length) {
     const firstIndex = index++;
@@ -90,9 +89,8 @@ export function splitIntoSegments(timesS: Float64Array, channels: MotorChannels)
       if (medianIndexes.length < MEDIAN_SAMPLE_COUNT) medianIndexes.push(index);
     }
     const sampleCount = index - firstIndex;
-    segments.push({ ...measureSamples(channels, medianIndexes), startS, endS: getTimeS(index), sampleCount });
+    yield { ...measureSamples(channels, medianIndexes), startS, endS: getTimeS(index), sampleCount };
   }
-  return segments;
 }
 
 export function getInterval(segments: readonly Segment[]): { startS: number; endS: number } {

@@ -1,9 +1,10 @@
 import { getBlockStatistics } from '@/chart/blockStatistics';
-import { analyzeRecording } from '@/domain/findings/analyzeRecording';
+import { analyzeRecording, analyzeSegments, iterateSegments } from '@/domain/findings/analyzeRecording';
 import type { Finding } from '@/domain/findings/finding';
+import type { Segment } from '@/domain/findings/segments';
 import type { Recording } from '@/domain/recording';
 import { convertToRms } from '@/domain/rms';
-import { createCheckpoint } from '@/formats/parseProgress';
+import { createCheckpoint, type Checkpoint } from '@/formats/parseProgress';
 
 /** The number of samples that are scanned between two checkpoints. */
 const SCAN_BATCH_SIZE = 65_536;
@@ -22,21 +23,35 @@ export function createAnalysis(recording: Recording): Analysis {
   return { recording, rmsRecording, finding: analyzeRecording(rmsRecording) };
 }
 
+async function cacheStatistics({ channels }: Recording, checkpoint: Checkpoint): Promise<void> {
+  for (const { values } of channels) {
+    for (let startIndex = 0; startIndex < values.length; startIndex += SCAN_BATCH_SIZE) {
+      getBlockStatistics(values).getStatistics(startIndex, Math.min(startIndex + SCAN_BATCH_SIZE, values.length));
+      await checkpoint(0);
+    }
+  }
+}
+
+async function analyzeRecordingAsync(recording: Recording, checkpoint: Checkpoint): Promise<Finding | null> {
+  const lazySegments = iterateSegments(recording);
+  if (lazySegments === null) return null;
+  const segments: Segment[] = [];
+  for (const segment of lazySegments) {
+    segments.push(segment);
+    await checkpoint(0);
+  }
+  return analyzeSegments(segments, recording);
+}
+
 /**
  * Like `createAnalysis`, and also caches the channel statistics that a chart needs. It yields between the steps, so
  * that Stop stays usable. Rejects with a `CancelledError` once `signal` is aborted.
  */
 export async function createAnalysisAsync(recording: Recording, signal?: AbortSignal): Promise<Analysis> {
   const checkpoint = createCheckpoint({ signal });
-  for (const { values } of recording.channels) {
-    for (let startIndex = 0; startIndex < values.length; startIndex += SCAN_BATCH_SIZE) {
-      getBlockStatistics(values).getStatistics(startIndex, Math.min(startIndex + SCAN_BATCH_SIZE, values.length));
-      await checkpoint(0);
-    }
-  }
+  await cacheStatistics(recording, checkpoint);
   const rmsRecording = convertToRms(recording);
-  await checkpoint(0);
-  const finding = analyzeRecording(rmsRecording);
+  const finding = await analyzeRecordingAsync(rmsRecording, checkpoint);
   await checkpoint(1);
   return { recording, rmsRecording, finding };
 }
