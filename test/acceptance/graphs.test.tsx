@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { unzipSync } from 'fflate';
 
 import { decodeSampleChunk } from '@/chart/sampleChunk';
@@ -149,6 +149,17 @@ describe('live', () => {
     await advanceTime(0);
 
     expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the screen awake while it collects behind Pre-trip', async () => {
+    await renderLiveGraph();
+    const [tag] = activateKeepAwakeAsync.mock.lastCall;
+    deactivateKeepAwake.mockClear();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Pre-trip' }));
+    await advanceTime(1000);
+
+    expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
   });
 
   test('sends nothing to the chart on another tab, and every collected sample on return', async () => {

@@ -173,6 +173,7 @@ test('graphs: live', async ({ page }) => {
     return [...(await fileStorage.read((await fileStorage.list()).find((path) => path.endsWith('.png'))))];
   });
   await writeFile('screenshots/graphs-live-picture.png', Uint8Array.from(pngBytes));
+  await page.getByText('Saved to files').waitFor({ state: 'hidden' });
 
   await page.setViewportSize({ width: 844, height: 390 });
   await getButton(page, 'Full screen').waitFor({ state: 'detached' });

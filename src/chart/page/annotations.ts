@@ -72,7 +72,7 @@ function createReferenceLine({ config: { colors, fontScale } }: Scene, { pane, f
     createLine({ x: frame.left, y }, { x: frame.left + frame.width, y }, colors.label, 1, [3, 4]),
     createText({
       x: frame.left + 4,
-      y: y - frame.top >= labelHeight ? y - 2 : y + labelHeight,
+      y: y - frame.top + TITLE_GAP_PX >= labelHeight ? y - 2 : y + labelHeight,
       align: 'left',
       text: referenceLine.label,
       color: colors.label,

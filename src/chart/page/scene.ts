@@ -48,7 +48,7 @@ const MIN_LIVE_SPAN_S = 30;
 const MIN_RELATIVE_SPAN = 0.08;
 
 /** Leaves room for the label above the line. */
-const REFERENCE_LINE_HEADROOM = 1.2;
+const REFERENCE_LINE_HEADROOM = 1.3;
 
 // Fractions of the span.
 const VALUE_PADDING = 0.06;

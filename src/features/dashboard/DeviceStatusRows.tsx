@@ -49,13 +49,19 @@ function describePendingStart({ status, pendingStart }: SessionState, isOverdue:
   return `${PENDING_START_LABELS[pendingStart.kind]} in ${formatCountdown(status.startCountdownS)}`;
 }
 
-/** The header's rows for the active session. `showsLink` puts the link indicator in place of the installation state. */
-export function DeviceStatusRows({ showsLink }: { showsLink: boolean }): ReactElement {
+interface DeviceStatusRowsProps {
+  /** Puts the link indicator in place of the installation state. */
+  showsLink: boolean;
+  showsAlarms?: boolean;
+}
+
+/** The header's rows for the active session. */
+export function DeviceStatusRows({ showsLink, showsAlarms = true }: DeviceStatusRowsProps): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
   const isStartOverdue = useIsStartOverdue();
   const pendingStartText = useSessionState((state) => describePendingStart(state, isStartOverdue));
-  const alarms = useSessionState(useShallow((state) => state.status?.alarms ?? []));
-  const areAlarmsUnreported = useSessionState((state) => state.status?.alarms === null);
+  const alarms = useSessionState(useShallow((state) => (showsAlarms ? (state.status?.alarms ?? []) : [])));
+  const areAlarmsUnreported = useSessionState((state) => showsAlarms && state.status?.alarms === null);
 
   return (
     <>

@@ -132,7 +132,7 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
   const cursorIndexes = findCursorIndexes(timesS, view.cursorTimesS).sort((first, second) => first - second);
   const [firstIndex, secondIndex] = cursorIndexes;
   const isCurrent = live !== null && !live.isStale;
-  const idleTitle = !isLive ? 'Tap the chart' : isCurrent ? 'Latest values' : 'No new values';
+  const idleTitle = !isLive ? 'Tap the chart' : isCurrent ? 'Latest values' : 'No new data';
   const heading = createCursorHeading(timesS, selectTimeAxis(recording, isLive), cursorIndexes);
   const emptyMessage = getEmptyMessage(source, recording, series.length, isLive);
 

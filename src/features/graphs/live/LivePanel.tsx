@@ -10,7 +10,6 @@ import { useSessionState } from '@/session/SessionContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { createStyles } from '@/ui/theme';
-import { useKeepAwakeWhile } from '@/ui/useKeepAwakeWhile';
 
 import { describeDeviceError } from '../../dashboard/describeDeviceError';
 import { useRatedCurrentA } from '../../settings/SettingsProvider';
@@ -37,14 +36,11 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
   const collector = useLiveCollector();
   const { samples, isStale, error } = useLiveState(collector);
   const info = useSessionState((state) => state.info);
-  const isDisconnected = useSessionState((state) => state.link === 'disconnected');
   const ratedCurrentA = useRatedCurrentA();
   const recordingViewRef = useRef<RecordingViewHandle>(null);
   const { saveGraph, isSaving, picture } = useSaveLiveGraph(recordingViewRef);
 
   useEffect(() => collector.open(), [collector]);
-  // Also on other tabs, because a locked screen ends the collection.
-  useKeepAwakeWhile(!isDisconnected);
 
   const recording = useMemo<Recording>(
     () => ({ ...samples, device: getDeviceIdentity(info), trip: null, ratedCurrentA, waveformFrequencyHz: null }),

@@ -9,6 +9,7 @@ import type { TripHeader } from '@/domain/tripRecord';
 import { useSessionState } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { preventLineBreaks } from '@/ui/formatTime';
 import { HeaderButton } from '@/ui/Header';
 import { DAY_LABEL_REFRESH_MS, useNow } from '@/ui/useNow';
 
@@ -100,7 +101,8 @@ function TripView({ reference }: { reference: TripReference }): ReactElement {
       header={
         <AppHeader
           title={header ? `Trip: ${getCauseLabel(header).toLowerCase()}` : 'Trip graph'}
-          subtitle={header ? `${deviceName} · ${formatTripTime(header, nowMs)}` : deviceName}
+          subtitle={header ? `${deviceName} · ${preventLineBreaks(formatTripTime(header, nowMs))}` : deviceName}
+          showsAlarms={false}
           onBack={goBack}
           action={
             content && (
