@@ -170,7 +170,7 @@ test.describe('live', () => {
   });
 
   test('shows the last 10 minutes of a longer recording', async ({ chart }) => {
-    await chart.show({ recording: sliceRecording(RECORDING, 0, 7001), live: LIVE });
+    await chart.show({ recording: createMotorRecording(7001), live: LIVE });
 
     await expect.poll(() => getPanes(chart)[0].timeRangeS).toEqual([100, 700]);
   });
