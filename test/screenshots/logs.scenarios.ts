@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
+import { LOG_CONTENT } from '../helpers/fileContents';
 import { captureFrozenState, captureState } from './capture';
+import { importSamples } from './importSamples';
+import { replaceDevice } from './replaceDevice';
 
 function selectFilter(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).click();
@@ -82,6 +85,41 @@ test('logs: loading, downloading, cancelled, failed and paused', async ({ page }
   await pressButton(page, 'Retry');
   await page.getByText('Download paused').waitFor();
   await captureFrozenState(page, 'logs-paused');
+});
+
+test('logs: empty, missing events and link lost', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  await replaceDevice(page, { eventCount: 0, tripRecordCount: 0 });
+  await connectToDevice(page);
+  await openTab(page, 'Logs');
+  await page.getByText('No events to save').waitFor();
+  await captureState(page, 'logs-empty');
+
+  await runOnSimulator(page, ({ device }) => device.executeControl('stop'));
+  await getButton(page, /^Stop command/).waitFor();
+  await runOnSimulator(page, ({ link, device }) => {
+    link.preset = 'fast';
+    for (let count = 0; count < 2100; count++) device.setSetting('ratedCurrent', 141 - (count % 2));
+  });
+  await page.getByText(/^2\s?001\sevents/).waitFor({ timeout: 60_000 });
+  await captureState(page, 'logs-missing');
+
+  await runOnSimulator(page, ({ link, device }) => {
+    device.setInRange(false);
+    link.dropConnection();
+  });
+  await captureFrozenState(page, 'logs-link-lost');
+});
+
+test('logs: viewer with missing events, large values and an unknown event', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Saved files');
+  await importSamples(page, { 'Event log.csv': { ...LOG_CONTENT, events: LOG_CONTENT.events.toSpliced(1, 1) } });
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Event log');
+  await page.getByText('Some events are missing').waitFor();
+  await captureState(page, 'logs-viewer-missing');
 });
 
 test('logs: wrong clock and overwritten events', async ({ page }) => {

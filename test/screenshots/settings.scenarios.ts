@@ -4,7 +4,8 @@ import { DEFAULT_PASSWORD } from '../../dev/simulator/deviceConfig';
 import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
 import { serializeSamples } from '../helpers/fileSamples';
 import { createSettingsContent } from '../helpers/settingsSamples';
-import { captureState } from './capture';
+import { captureFrozenState, captureState } from './capture';
+import { LONG_DEVICE_NAME, replaceDevice } from './replaceDevice';
 
 const FILE_SAMPLES = {
   'Well 1 as commissioned.csv': createSettingsContent({
@@ -132,6 +133,23 @@ test('settings: loading and read error', async ({ page }) => {
   });
   await pressButton(page, 'Retry');
   await captureState(page, 'settings-loading');
+});
+
+test('settings: long name, largest values and link lost', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  await replaceDevice(page, { name: LONG_DEVICE_NAME, settings: { ratedCurrent: { value: 63_000, max: 65_000 } } });
+  await connectToDevice(page, LONG_DEVICE_NAME);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Current');
+  await editNumber(page, 'Rated current', '6500');
+  await captureState(page, 'settings-largest');
+
+  await runOnSimulator(page, ({ link, device }) => {
+    device.setInRange(false);
+    link.dropConnection();
+  });
+  await captureFrozenState(page, 'settings-link-lost');
 });
 
 test('settings: compare with the device', async ({ page }) => {

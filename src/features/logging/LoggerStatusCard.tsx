@@ -19,7 +19,8 @@ import { STALE_REASON } from './loggerAvailability';
 import { computeMemoryDurationS } from './loggerState';
 import { useLoggerDisabledReason } from './useLoggerDisabledReason';
 
-const RING_SIZE = 96;
+const MIN_RING_SIZE = 108;
+const RING_SIZE_PER_FONT_SCALE = 96;
 const LOGGING_STATE_LABELS = { idle: 'Idle', recording: 'Recording' };
 
 function describeMemory({ state, stopMode }: LoggingConfig, durationS: number | null): string {
@@ -57,7 +58,7 @@ export function LoggerStatusCard({ logger, config, onStart, onStop }: LoggerStat
           label={`Memory used: ${isCurrent ? usedText : 'no data'}`}
           fraction={isCurrent ? config.memoryUsedPct / 100 : 0}
           color={config.remainingRecordCount === 0 ? 'warningGraphic' : 'accent'}
-          size={RING_SIZE * Math.max(1, fontScale)}
+          size={Math.max(MIN_RING_SIZE, RING_SIZE_PER_FONT_SCALE * fontScale)}
         >
           <Text variant="value">{usedText}</Text>
           <Text variant="caption" color="textSecondary">
@@ -106,7 +107,7 @@ export function LoggerStatusCard({ logger, config, onStart, onStop }: LoggerStat
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   button: { paddingHorizontal: SPACING.sm },
 });

@@ -87,10 +87,7 @@ export function LoggingScreen(): ReactElement {
   return (
     <DeviceScreen footer={renderFooter()}>
       {isOutcomeUnknown && (
-        <Banner
-          title="Recording state unknown"
-          message="The device did not answer, and nothing was sent again. Its state appears here once it answers."
-        />
+        <Banner title="Recording state unknown" message="The device did not answer. Nothing was sent again." />
       )}
       {isConnected && readError !== null && (
         <Banner
