@@ -52,7 +52,7 @@ test('control delayed start', async ({ page }) => {
 test('control password lock', async ({ page }) => {
   await runOnSimulator(page, ({ device }) => device.executeControl('stop'));
   await pressButton(page, 'Start');
-  for (const expectedError of [/2 tries left/, /1 try left/, /Try again in/]) {
+  for (const expectedError of [/2\stries left/, /1\stry left/, /Try again in/]) {
     await page.getByLabel('Device password').fill('1111');
     await pressButton(page, 'Start');
     await page.getByText(expectedError).waitFor();

@@ -13,12 +13,21 @@ interface ReadingCardProps {
   cells: readonly GridCell[];
   /** Derived values, at the end of the title row. */
   summary?: ReactNode;
+  /** A derived value below the cells, where the title row has no room for it. */
+  footnote?: ReactNode;
   maxVariant: 'value' | 'valueSmall';
   referenceValue?: number | null;
 }
 
 /** Collapses to one row when the device measures none of the cells. */
-export function ReadingCard({ title, cells, summary, maxVariant, referenceValue }: ReadingCardProps): ReactElement {
+export function ReadingCard({
+  title,
+  cells,
+  summary,
+  footnote,
+  maxVariant,
+  referenceValue,
+}: ReadingCardProps): ReactElement {
   const isMeasured = cells.some(({ reading, secondary }) => reading !== null || secondary !== undefined);
   // The height of a badge, so that the row holds still when one appears.
   const minHeight = TYPOGRAPHY.captionStrong.lineHeight * useWindowDimensions().fontScale + 2 * SPACING.xs;
@@ -31,6 +40,7 @@ export function ReadingCard({ title, cells, summary, maxVariant, referenceValue 
         {isMeasured ? summary : <NotMeasured />}
       </View>
       {isMeasured && <ReadingGrid cells={cells} maxVariant={maxVariant} referenceValue={referenceValue} />}
+      {footnote}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { Badge } from '@/ui/Badge';
 import { formatNumber, formatPercent, NOT_MEASURED_LABEL, PLACEHOLDER } from '@/ui/formatNumber';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { ReadingCard } from './ReadingCard';
 import type { GridCell } from './ReadingGrid';
@@ -56,6 +57,10 @@ export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }:
     return { label: `U${letter}`, reading: getReading(voltage), unit: 'V', phaseColor: color, secondary };
   });
   const loadPct = status && computeLoadPct(status, ratedCurrentA);
+  const loadText = loadPct !== null && (
+    <Text variant="caption" color="textSecondary">{`${formatPercent(loadPct)} of rated`}</Text>
+  );
+  const isNarrow = useIsNarrowWindow();
   const isPowerFactorMeasured = getReading('p') !== null && getReading('s') !== null;
 
   return (
@@ -65,11 +70,10 @@ export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }:
         cells={currentCells}
         maxVariant="value"
         referenceValue={ratedCurrentA}
+        footnote={isNarrow && loadText}
         summary={
           <>
-            {loadPct !== null && (
-              <Text variant="caption" color="textSecondary">{`${formatPercent(loadPct)} of rated`}</Text>
-            )}
+            {!isNarrow && loadText}
             <UnbalanceBadge
               unbalancePct={status && computeUnbalancePct(status.iA, status.iB, status.iC)}
               limits={CURRENT_UNBALANCE_LIMITS}

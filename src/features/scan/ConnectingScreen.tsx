@@ -26,7 +26,7 @@ function ConnectionProgress({ deviceId, name }: { deviceId: string; name: string
       header={<Header title="Connecting" onBack={cancelConnection} />}
       footer={<Button label="Cancel" variant="secondary" onPress={cancelConnection} />}
     >
-      <EmptyState icon={BluetoothConnected} isBusy title={name} message="Stay close. This takes up to 10 seconds.">
+      <EmptyState icon={BluetoothConnected} isBusy title={name} message="Stay close. This takes up to 10&nbsp;seconds.">
         <ActivityIndicator aria-label="Connecting" role="progressbar" color={colors.accent} />
       </EmptyState>
     </Screen>

@@ -27,13 +27,15 @@ function openConnecting(deviceId: string, name: string): void {
 export function NearbyList({ devices }: { devices: readonly NearbyDevice[] }): ReactElement {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const isNarrow = useIsNarrowWindow();
+  // A time that wraps only at some lengths would move the rows under the user's finger.
+  const separator = isNarrow ? '\n' : ' · ';
   return (
     <View>
       <SectionTitle title={`Nearby · ${devices.length}`} />
       <CardGroup>
         {devices.map(({ id, name, type, rssiDbm, lastSeenAtMs }) => {
           const title = name ?? UNNAMED_DEVICE_LABEL;
-          const subtitle = `${getDeviceTypeLabel(type)} · ${formatRelativeTime(createTimestamp(lastSeenAtMs), nowMs)}`;
+          const subtitle = `${getDeviceTypeLabel(type)}${separator}${formatRelativeTime(createTimestamp(lastSeenAtMs), nowMs)}`;
           return (
             <ListRow
               key={id}
