@@ -123,6 +123,30 @@ describe('cause and effect', () => {
     expect(analyzeStages([...FAULT_STAGES.long_start, ...decay, STOPPED]).cause).toBe('long_start');
   });
 
+  test('finds a jam when the decay after the trip ends in noise', () => {
+    const decay = [60, 40, 30, 22, 16, 11, 5.5, 1.5, 3.1].map((currentA) => ({ durationS: 0.1, currentA }));
+
+    expect(analyzeStages([...FAULT_STAGES.jam, ...decay, STOPPED], { channelCount: 3 }).cause).toBe('jam');
+  });
+
+  test('does not take the current of an undervoltage for a changeover from star to delta', () => {
+    const lowVoltage = [
+      { durationS: 0.5, currentA: 18.4, voltageV: 208 },
+      { durationS: 10, currentA: 18, voltageV: 208 },
+    ];
+
+    expect(analyzeStages([{ ...RUNNING, voltageV: 277 }, ...lowVoltage, STOPPED], { channelCount: 6 }).cause).toBe(
+      'undervoltage',
+    );
+  });
+
+  test('does not take a dry run for the end of a start that falls between two samples', () => {
+    const partialInrush = { durationS: 1, currentA: 15, powerFactor: 0.6 };
+    const stages = [STOPPED, partialInrush, ...FAULT_STAGES.dry_run, STOPPED];
+
+    expect(analyzeStages(stages, { ...UNRATED, sampleRateHz: 1 }).cause).toBe('dry_run');
+  });
+
   test('finds a start on two phases', () => {
     const stages = [
       STOPPED,
@@ -161,6 +185,8 @@ describe('inconclusive', () => {
     ['incomplete_start', [STOPPED, { ...INRUSH, durationS: 3.5 }], {}],
     ['load_rise', [RUNNING, { ...RUNNING, currentA: 16.3 }], UNRATED],
     ['load_drop', [RUNNING, { ...RUNNING, currentA: 9 }], CURRENTS_ONLY],
+    ['voltage_change', [RUNNING, { ...RUNNING, voltageV: 211 }], {}],
+    ['voltage_change', [RUNNING, { ...RUNNING, voltageV: 247 }], {}],
     ['light_load', [{ ...RUNNING, currentA: 5, powerFactor: 0.3 }, STOPPED], { trip: { timeS: 10, cause: null } }],
   ])('gives the reason %s (case %#)', (reason, stages, options) => {
     expect(analyzeStages(stages, options)).toMatchObject({ cause: 'inconclusive', reason });

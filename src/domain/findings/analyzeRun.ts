@@ -1,6 +1,7 @@
+import { detectDryRun, detectLightLoad } from './dryRunRules';
 import type { Finding, HealthyFinding } from './finding';
-import { detectDryRun, detectLightLoad, detectOverload } from './loadRules';
 import { summarizePoints } from './operatingPoint';
+import { detectOverload } from './overloadRules';
 import { detectOpenSilentPhase, detectPhaseLoss, detectUnbalance } from './phaseRules';
 import { collectEvidence, continuesTo, type RuleContext } from './rule';
 import type { Run } from './runs';

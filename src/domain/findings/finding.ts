@@ -13,7 +13,8 @@ export type InconclusiveReason =
   | 'incomplete_start'
   | 'load_rise'
   | 'load_drop'
-  | 'light_load';
+  | 'light_load'
+  | 'voltage_change';
 
 /** The measurements behind a finding. */
 export interface Evidence {

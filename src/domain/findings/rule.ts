@@ -75,6 +75,11 @@ export function findEpisode(
   return episodes.filter(isPersistent).at(-1) ?? null;
 }
 
+/** Returns true when the motor is switched off during `episode`, as a protection device does in a fault. */
+export function endsInShutdown({ run }: RuleContext, episode: readonly Segment[]): boolean {
+  return (run.endsInStop || run.endsInTrip) && continuesTo(getInterval(episode), getInterval(run.segments).endS);
+}
+
 /** Summarizes the second half of `episode`, in which a gradual fault is developed. */
 export function collectEvidence({ run, start, baseline }: RuleContext, episode: readonly Segment[]): Evidence {
   const hasBaseline = getInterval(start.running).startS < getInterval(episode).startS;

@@ -1,7 +1,7 @@
 import { OVER_RANGE, type Phase } from '../measurement';
 import type { Recording } from '../recording';
 import { averageOtherPhases, createOperatingPoint, mapPhases, PHASES } from './operatingPoint';
-import { countSamples, getInterval, type Segment } from './segments';
+import { countSamples, getInterval, sumDurationS, type Segment } from './segments';
 import { computeMedian, findFinitePeak } from './statistics';
 import { LOADED_POWER_FACTOR } from './thresholds';
 
@@ -23,6 +23,8 @@ const MAX_JITTER_RATIO = 0.25;
 const MIN_JITTER_SEGMENT_COUNT = 20;
 /** A star-delta starter interrupts the current for less than this. */
 const MAX_CHANGEOVER_S = 0.3;
+/** One sample can coincide with that interruption. At a longer sample interval than this, it is more likely a stop. */
+const MAX_CHANGEOVER_SAMPLE_INTERVAL_S = 1.1;
 /** While the RMS value decays after a stop, each segment is brief and below this fraction of the previous one. */
 const DECAY_RATIO = 0.9;
 const MAX_DECAY_SEGMENT_S = 0.55;
@@ -49,6 +51,8 @@ export interface Run {
   isStartResolved: boolean;
   endsInStop: boolean;
   endsInTrip: boolean;
+  /** The time for which the current fell steeply before the stop. `segments` omits it. */
+  decayS: number;
   /** The voltage with the motor stopped, before the run if `followsStop` and otherwise after it; NaN when unknown. */
   idleVoltageV: number;
   /** NaN when unknown. */
@@ -121,7 +125,10 @@ function trimDecay(segments: readonly Segment[]): Segment[] {
     const isBrief = segment && (segment.sampleCount === 1 || segment.endS - segment.startS < MAX_DECAY_SEGMENT_S);
     return Boolean(isBrief) && getCurrentA(index) < DECAY_RATIO * getCurrentA(index - 1);
   };
-  let length = segments.length;
+  // Near the stopped limit, noise can lift the last sample of a decay above the one before it.
+  const endsInNoise =
+    segments.at(-1)?.sampleCount === 1 && [2, 3].every((offset) => isDecaying(segments.length - offset));
+  let length = segments.length - (endsInNoise ? 1 : 0);
   while (isDecaying(length - 1)) length--;
   return segments.slice(0, length);
 }
@@ -132,6 +139,11 @@ interface SegmentGroup {
   stopAfter: Segment[];
 }
 
+function isChangeover(stop: readonly Segment[], resumeS: number): boolean {
+  const limitS = countSamples(stop) === 1 ? MAX_CHANGEOVER_SAMPLE_INTERVAL_S : MAX_CHANGEOVER_S;
+  return resumeS - getInterval(stop).startS <= limitS;
+}
+
 function groupByStops(segments: readonly Segment[], stoppedLimitA: number): SegmentGroup[] {
   const groups: SegmentGroup[] = [];
   let stop: Segment[] = [];
@@ -139,7 +151,7 @@ function groupByStops(segments: readonly Segment[], stoppedLimitA: number): Segm
     const group = groups.at(-1);
     if (getMaxCurrentA(segment) <= stoppedLimitA) {
       stop.push(segment);
-    } else if (group && segment.startS - (stop[0] ?? segment).startS <= MAX_CHANGEOVER_S) {
+    } else if (group && (stop.length === 0 || isChangeover(stop, segment.startS))) {
       group.segments.push(segment);
       stop.length = 0;
     } else {
@@ -179,13 +191,17 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
     const runSegments = silentPhase ? group.segments.map((segment) => omitPhase(segment, silentPhase)) : group.segments;
     const followsStop = stopBefore.length > 0 || beginsInRamp(runSegments);
     const endsInStop = stopAfter.length > 0;
+    const beforeDecay = endsInStop ? trimDecay(runSegments) : runSegments;
     return {
-      segments: endsInStop ? trimDecay(runSegments) : runSegments,
+      segments: beforeDecay,
+      decayS: sumDurationS(runSegments.slice(beforeDecay.length)),
       followsStop,
       isStartResolved: isStartResolved(group),
       endsInStop,
       endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),
-      idleVoltageV: computeMedian((followsStop ? stopBefore : stopAfter).map((idle) => idle.meanVoltageV)),
+      idleVoltageV: computeMedian(
+        (followsStop ? stopBefore : stopAfter).flatMap((idle) => Object.values(idle.voltagesV)),
+      ),
       ratedCurrentA,
       silentPhase,
     };

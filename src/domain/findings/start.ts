@@ -59,7 +59,10 @@ function isSettled(segments: readonly Segment[], index: number): boolean {
   const later = segments[laterIndex];
   // A fall at the very end of a run can be the stop itself.
   if (!later || later.startS - segment.startS < MIN_SETTLED_S) return false;
-  return Math.abs(later.meanCurrentA / segment.meanCurrentA - 1) <= SETTLED_CHANGE_RATIO;
+  // The current can pass through the same level twice, as around the changeover from star to delta.
+  const { meanCurrentA } = segment;
+  const midpoint = segments[Math.ceil((index + laterIndex) / 2)] ?? later;
+  return [midpoint, later].every((each) => Math.abs(each.meanCurrentA / meanCurrentA - 1) <= SETTLED_CHANGE_RATIO);
 }
 
 /** Returns the first index from `fromIndex` at which the current has settled below its peak or `runningLimitA`, or -1. */
@@ -87,7 +90,7 @@ function findStartEnd(run: Run): { endIndex: number; hasChangeover: boolean } {
       !isSpike(segment) &&
       segment.startS <= fallen.startS + MAX_CHANGEOVER_DELAY_S &&
       segment.meanCurrentA >= CHANGEOVER_RISE_RATIO * fallen.meanCurrentA &&
-      !(segment.meanCurrentA <= runningLimitA),
+      !(segment.meanCurrentA < MIN_STARTING_CURRENT_PU * run.ratedCurrentA),
   );
 
   const returnLimitA = Math.max(runningLimitA || 0, CHANGEOVER_RETURN_RATIO * fallen.meanCurrentA);
@@ -96,14 +99,16 @@ function findStartEnd(run: Run): { endIndex: number; hasChangeover: boolean } {
 }
 
 /** Returns true when the fall from `first` to `fallen` is the end of a start, and not a drop of the load. */
-function isInrush(run: Run, first: Segment, fallen: Segment, hasLatePeak: boolean): boolean {
+function isInrush(run: Run, first: Segment, fallen: Segment, peakA: number, hasChangeover: boolean): boolean {
   if (run.isStartResolved) return true;
+  const hasLatePeak = hasChangeover || peakA >= MIN_LATE_PEAK_RATIO * first.meanCurrentA;
   if (hasLatePeak && !(first.powerFactor >= LOADED_POWER_FACTOR)) return true;
   if (!Number.isNaN(run.ratedCurrentA)) {
     return run.followsStop || first.meanCurrentA >= MIN_STARTING_CURRENT_PU * run.ratedCurrentA;
   }
-  if (first.meanCurrentA >= MIN_INRUSH_RATIO * fallen.meanCurrentA) return true;
-  if (first.powerFactor >= LOADED_POWER_FACTOR) return false;
+  if (peakA >= MIN_INRUSH_RATIO * fallen.meanCurrentA) return true;
+  const beforeFall = summarizePoints(run.segments.filter(({ startS }) => startS < fallen.startS));
+  if (beforeFall.powerFactor >= LOADED_POWER_FACTOR) return false;
   return run.followsStop || fallen.powerFactor > first.powerFactor;
 }
 
@@ -145,8 +150,7 @@ export function analyzeStart(run: Run): Start {
   const peakCurrentA = segments
     .slice(0, endIndex + 1)
     .reduce((peak, { meanCurrentA }) => Math.max(peak, meanCurrentA), 0);
-  const hasLatePeak = hasChangeover || peakCurrentA >= MIN_LATE_PEAK_RATIO * first.meanCurrentA;
-  if (fallen && isInrush(run, first, fallen, hasLatePeak)) {
+  if (fallen && isInrush(run, first, fallen, peakCurrentA, hasChangeover)) {
     return { state: 'completed', running: segments.slice(endIndex), peakCurrentA };
   }
   // A lone first sample can be partway through the rise of the current.

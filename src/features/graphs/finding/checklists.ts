@@ -84,4 +84,8 @@ export const INCONCLUSIVE_CHECKS: Record<InconclusiveReason, readonly string[]> 
   load_rise: ['The current, against the motor’s nameplate.', 'Whether the process asked for more load at that time.'],
   load_drop: ['The water level and the inlet.', 'Whether a valve closed or the load came off at that time.'],
   light_load: FAULT_CHECKS.dry_run,
+  voltage_change: [
+    'The voltage, against the motor’s nameplate.',
+    'Whether a large load or a transformer tap switched at that time.',
+  ],
 };

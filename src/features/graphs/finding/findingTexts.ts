@@ -138,6 +138,10 @@ function explainInconclusive({ reason, evidence }: InconclusiveFinding): string 
       return `${current}This could be a dry run or a normal change of load.`;
     case 'light_load':
       return `${current}A pump that is dry from the start looks the same as an unloaded motor.`;
+    case 'voltage_change': {
+      const voltage = evidence ? describeChange(evidence, (point) => point.meanVoltageV, formatVoltage) : 'changed';
+      return `The voltage ${voltage}. This may still be within the supply’s tolerance.`;
+    }
   }
 }
 
