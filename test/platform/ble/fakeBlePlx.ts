@@ -2,7 +2,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { FakePeripheral } from './fakePeripheral';
 
-export const LATENCY_MS = 30;
+const LATENCY_MS = 30;
 const ADVERTISING_INTERVAL_MS = 100;
 const DEFAULT_MTU = 23;
 const SCAN_ERROR_CODES: Record<string, number> = {
