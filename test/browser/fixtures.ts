@@ -10,16 +10,6 @@ function isExternalUrl({ protocol, hostname }: URL) {
   return /^(http|ws)s?:$/.test(protocol) && hostname !== 'localhost';
 }
 
-/**
- * Chromium drops a MediaQueryList's change event when `matches` is read first, as any render during a theme change
- * does. Reading it from a new list keeps the event.
- */
-function preserveMediaQueryEvents() {
-  const matchMedia = window.matchMedia.bind(window);
-  window.matchMedia = (query) =>
-    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
-}
-
 /** Playwright's `test`. It also fails on an uncaught error, and on a request to any host but localhost. */
 export const test = baseTest.extend<{ guardPage: void }>({
   guardPage: [
@@ -34,7 +24,6 @@ export const test = baseTest.extend<{ guardPage: void }>({
       await context.routeWebSocket(/./, (socket) => {
         if (isExternalUrl(new URL(socket.url()))) problems.add(`external socket: ${socket.url()}`);
       });
-      await context.addInitScript(preserveMediaQueryEvents);
 
       await runTest();
 

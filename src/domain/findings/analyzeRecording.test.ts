@@ -39,6 +39,12 @@ describe.each(Object.entries(FAULT_STAGES))('%s', (cause, stages) => {
   });
 });
 
+test('does not call a motor healthy when the recording ends 0.2 s after a phase opens', () => {
+  const stages = [RUNNING, { durationS: 0.2, currentA: [21.3, 0, 21.3] }];
+
+  expect(analyzeStages(stages, { sampleRateHz: 50 }).cause).toBe('inconclusive');
+});
+
 describe('a finding', () => {
   test('gives the phase, the interval and the currents before and during the fault', () => {
     expect(analyzeStages([...FAULT_STAGES.phase_loss, STOPPED])).toMatchObject({

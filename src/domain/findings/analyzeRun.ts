@@ -2,7 +2,7 @@ import { detectDryRun, detectLightLoad } from './dryRunRules';
 import type { Finding, HealthyFinding } from './finding';
 import { summarizePoints } from './operatingPoint';
 import { detectOverload } from './overloadRules';
-import { detectOpenSilentPhase, detectPhaseLoss, detectUnbalance } from './phaseRules';
+import { detectCutOffPhaseLoss, detectOpenSilentPhase, detectPhaseLoss, detectUnbalance } from './phaseRules';
 import { collectEvidence, continuesTo, type RuleContext } from './rule';
 import type { Run } from './runs';
 import { getInterval, sumDurationS, takeLeading } from './segments';
@@ -27,6 +27,7 @@ const RULES = [
   detectOverload,
   detectDryRun,
   detectLightLoad,
+  detectCutOffPhaseLoss,
 ];
 
 function getActivity({ run, start }: RuleContext): HealthyFinding['activity'] {

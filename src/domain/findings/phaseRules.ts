@@ -22,6 +22,8 @@ const OPEN_PHASE_FALL_RATIO = 0.6;
 const MIN_REMAINING_RISE_RATIO = 1.12;
 const PRECEDING_SEGMENT_COUNT = 8;
 const PHASE_LOSS_PERSISTENCE: Persistence = { finalS: 0.25, finalSampleCount: 1, recoveredS: 1 };
+/** Longer than the few cycles by which the poles of a contactor open apart. */
+const CUT_OFF_PHASE_LOSS_PERSISTENCE: Persistence = { finalS: 0.1, finalSampleCount: 3, recoveredS: Infinity };
 
 /** Signs that a phase which reads zero throughout is open: its voltage differs, or the other two are overloaded. */
 const OPEN_PHASE_VOLTAGE_DEVIATION = 0.04;
@@ -68,6 +70,14 @@ function detectLossOfPhase(context: RuleContext, phase: Phase): RuleResult {
 /** One current falls to near zero while the other two rise. */
 export function detectPhaseLoss(context: RuleContext): RuleResult {
   return PHASES.map((phase) => detectLossOfPhase(context, phase)).find((result) => result !== null) ?? null;
+}
+
+/** The recording ends with a phase open for too short a time to call it a phase loss, or the motor healthy. */
+export function detectCutOffPhaseLoss(context: RuleContext): RuleResult {
+  const { run } = context;
+  const hasOpenPhase = (point: OperatingPoint): boolean => PHASES.some((phase) => isPhaseOpen(point, phase));
+  const episode = run.endsInStop ? null : findEpisode(run.segments, CUT_OFF_PHASE_LOSS_PERSISTENCE, hasOpenPhase);
+  return episode && reportInconclusive('too_few_samples', context, episode);
 }
 
 /** A phase that reads zero throughout is open only if something else shows it; it may have no current transformer. */
