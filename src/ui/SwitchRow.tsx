@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListRow } from './ListRow';
-import { useTheme } from './theme';
+import { createStyles, OPACITY, RADII } from './theme';
 
 interface SwitchRowProps {
   title: string;
@@ -14,7 +14,7 @@ interface SwitchRowProps {
 
 /** A `ListRow` that is one switch: the whole row is the touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
@@ -22,17 +22,17 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            disabled={rowProps.isDisabled}
-            trackColor={{ false: colors.borderStrong, true: colors.accent }}
-            thumbColor={colors.onHeader}
-          />
+        <View style={[styles.track, value && styles.checkedTrack, rowProps.isDisabled && styles.disabled]}>
+          <View style={styles.thumb} />
         </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createStyles(({ colors }) => ({
+  track: { width: 52, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.borderStrong },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.onHeader },
+  disabled: { opacity: OPACITY.disabled },
+}));
