@@ -36,10 +36,10 @@ describe('connecting', () => {
   test('excludes the time under the permission prompt from the 10 s', async () => {
     const simulator = createSimulator();
     const { link } = simulator;
-    const promptAnswer = new Promise((resolve) => setTimeout(() => resolve(true), 15_000));
+    const promptResult = new Promise((resolve) => setTimeout(() => resolve(true), 15_000));
     const connect = link.connect.bind(link);
-    link.requestPermission = () => promptAnswer;
-    link.connect = (...parameters) => promptAnswer.then(() => connect(...parameters));
+    link.requestPermission = () => promptResult;
+    link.connect = (...parameters) => promptResult.then(() => connect(...parameters));
 
     const outcome = await advanceUntilSettled(startConnecting(simulator));
 
@@ -58,8 +58,8 @@ describe('connecting', () => {
   test('leaves a later connection open when a cancelled attempt gets its permission', async () => {
     const simulator = createSimulator();
     const controller = new AbortController();
-    const promptAnswer = new Promise((resolve) => setTimeout(() => resolve(true), 2000));
-    jest.spyOn(simulator.link, 'requestPermission').mockReturnValueOnce(promptAnswer);
+    const promptResult = new Promise((resolve) => setTimeout(() => resolve(true), 2000));
+    jest.spyOn(simulator.link, 'requestPermission').mockReturnValueOnce(promptResult);
     startConnecting(simulator, controller.signal);
     controller.abort();
     await advanceUntilSettled(startConnecting(simulator));

@@ -45,9 +45,9 @@ test('acceptance check 10: a pinch zooms both axes of a trip graph, and reset re
   const chartBox = await page.getByTitle('Chart').boundingBox();
   const [{ left, top, width, height }] = await getDrawnPanes(page);
   const center = { x: chartBox.x + left + width / 2, y: chartBox.y + top + height / 2 };
-  const placeFingers = (offset: number) =>
+  const getTouchPoints = (offset: number) =>
     [-offset, offset].map((delta) => ({ x: center.x + delta, y: center.y + delta }));
-  await moveFingers(page, placeFingers(30), placeFingers(60));
+  await moveFingers(page, getTouchPoints(30), getTouchPoints(60));
 
   for (const axis of ['timeRangeS', 'valueRange'] as const) {
     const getZoomFactor = async () => getSpan(fullRanges[0][axis]) / getSpan((await getAxisRanges(page))[0][axis]);

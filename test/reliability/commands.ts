@@ -13,7 +13,7 @@ export interface Model {
 
 export type Command = fc.AsyncCommand<Model, Harness>;
 
-export interface Answer {
+export interface ConfirmationInput {
   /** The time for which the confirmation is open before the gesture. */
   delayMs?: number;
   gesture?: 'confirm' | 'double_tap' | 'cancel' | 'confirm_then_cancel';
@@ -71,8 +71,8 @@ export function leaveDevice(): Command {
   };
 }
 
-export function requestOperation(operation: Operation, answer: Answer = {}): Command {
-  const { delayMs = 0, gesture = 'confirm', password = 'right' } = answer;
+export function requestOperation(operation: Operation, confirmationInput: ConfirmationInput = {}): Command {
+  const { delayMs = 0, gesture = 'confirm', password = 'right' } = confirmationInput;
   return {
     check: isDeviceOpen,
     async run(_model, harness) {
@@ -89,7 +89,7 @@ export function requestOperation(operation: Operation, answer: Answer = {}): Com
       if (isPasswordRequested && (password === 'wrong' || gesture === 'confirm_then_cancel')) return;
       for (const requestName of ALLOWED_REQUESTS[operation] ?? [operation]) requests.recordConfirmation(requestName);
     },
-    toString: () => formatCall('requestOperation', operation, answer),
+    toString: () => formatCall('requestOperation', operation, confirmationInput),
   };
 }
 

@@ -35,11 +35,11 @@ export class FreshnessMonitor {
     if (this.simulator.link.connectedDevice === null) this.discardFrames();
     this.statuses = this.statuses.filter(({ at }) => Date.now() - at.epochMs <= MAX_AGE_MS);
 
-    const freshLabels = this.statuses.map(({ deviceState }) => DEVICE_STATE_LABELS[deviceState]);
-    for (const label of deviceStateLabels) assert(freshLabels.includes(label), `state ${label} is stale`);
+    const expectedLabels = this.statuses.map(({ deviceState }) => DEVICE_STATE_LABELS[deviceState]);
+    for (const label of deviceStateLabels) assert(expectedLabels.includes(label), `state ${label} is stale`);
 
-    const freshTexts = this.statuses.map(({ iA }) => formatMeasurement(iA, 'A'));
-    for (const text of currentTexts) assert(freshTexts.includes(text), `current ${text} is stale`);
+    const expectedTexts = this.statuses.map(({ iA }) => formatMeasurement(iA, 'A'));
+    for (const text of currentTexts) assert(expectedTexts.includes(text), `current ${text} is stale`);
 
     const liveAgeMs = Date.now() - this.lastLiveFrameAtMs;
     assert(!isLiveGraphCurrent || liveAgeMs <= MAX_AGE_MS, `the live graph is stale: its age is ${liveAgeMs} ms`);

@@ -20,7 +20,7 @@ import { FAULTS } from './faults';
 const durationMs = fc.constantFrom(30, 300, 1100, 2200, 3400, 5500, 12_000);
 
 /** A repeated value is more likely. */
-const answer = fc.record({
+const confirmationInput = fc.record({
   delayMs: fc.constantFrom(0, 0, 0, 1100, 3400),
   gesture: fc.constantFrom('confirm', 'confirm', 'double_tap', 'double_tap', 'cancel', 'confirm_then_cancel'),
   password: fc.constantFrom('right', 'right', 'right', 'wrong'),
@@ -39,7 +39,7 @@ function appendPause(commandArbitrary: fc.Arbitrary<Command>) {
 }
 
 function createOperationArbitrary(operations: string[]) {
-  return fc.tuple(fc.constantFrom(...operations), answer).map((values) => requestOperation(...values));
+  return fc.tuple(fc.constantFrom(...operations), confirmationInput).map((values) => requestOperation(...values));
 }
 
 const userAction = fc.oneof(

@@ -32,8 +32,8 @@ function getStartWarning({ pendingStart, isStartUnconfirmed }: SessionState, isO
 
 /** Leaving disconnects, which discards a Stop or a Block that is still being written. */
 function getStopWarning({ inFlightActions, unknownOutcome }: SessionState): string | null {
-  const unansweredActions = unknownOutcome?.nextStatus === null ? [unknownOutcome.action] : [];
-  const action = [...inFlightActions, ...unansweredActions].find(isStopAction);
+  const unconfirmedActions = unknownOutcome?.nextStatus === null ? [unknownOutcome.action] : [];
+  const action = [...inFlightActions, ...unconfirmedActions].find(isStopAction);
   if (action === undefined) return null;
   return `${CONTROL_ACTION_LABELS[action]} is unconfirmed. The motor may keep running after you leave.`;
 }
