@@ -106,12 +106,12 @@ export class Session {
   /** Checks the state again, then sends `command` once. */
   async sendControlCommand(command: ControlCommand): Promise<void> {
     const { action } = command;
+    // Even with nothing to stop yet, this discards a start that is waiting for its password to be accepted.
+    if (isStopAction(action)) this.discardCount++;
     this.poller.checkStaleness();
     const state = this.store.getState();
     const disabledReason = getControlDisabledReason(state, action);
     if (disabledReason !== null) throw new DeviceError('not_sent', `${action} is disabled: ${disabledReason}`);
-
-    if (isStopAction(action)) this.discardCount++;
     else this.requestedStart = predictPendingStart(command, Date.now());
     this.store.setState({
       inFlightActions: [...state.inFlightActions, action],

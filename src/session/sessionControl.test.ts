@@ -107,8 +107,8 @@ describe('unsent commands', () => {
     expect(getReceivedActions(device)).toEqual(['start', 'stop']);
   });
 
-  test('rejects an authentication that a Stop overtook', async () => {
-    const { session } = await connectSession();
+  test.each(['running', 'stopped'])('rejects an authentication that a Stop overtook while %s', async (initialState) => {
+    const { session } = await connectSession({ device: { initialState } });
     const outcome = captureOutcome(session.authenticate('0042'));
 
     sendCommand(session, 'stop');
