@@ -112,7 +112,8 @@ export class Session {
     const state = this.store.getState();
     const disabledReason = getControlDisabledReason(state, action);
     if (disabledReason !== null) throw new DeviceError('not_sent', `${action} is disabled: ${disabledReason}`);
-    else this.requestedStart = predictPendingStart(command, Date.now());
+
+    if (!isStopAction(action)) this.requestedStart = predictPendingStart(command, Date.now());
     this.store.setState({
       inFlightActions: [...state.inFlightActions, action],
       isStartUnconfirmed: state.isStartUnconfirmed || !isStopAction(action),

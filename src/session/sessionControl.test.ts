@@ -129,6 +129,17 @@ describe('a command with no response', () => {
     expect(getState().unknownOutcome).toMatchObject({ action: 'start', nextStatus: { deviceState: 'running' } });
   });
 
+  test('keeps a delayed start pending when a later Stop has no response either', async () => {
+    const { session, link, getState } = await connectSession(STOPPED_DEVICE);
+    sendCommand(session, 'start_with_delay', 60);
+    sendCommand(session, 'stop');
+
+    link.dropConnection();
+    await advanceTime(0);
+
+    expect(getState().pendingStart).toMatchObject({ kind: 'delayed_start' });
+  });
+
   test('keeps a delayed start pending when the link drops first', async () => {
     const { session, link, getState } = await connectSession(STOPPED_DEVICE);
     const expectedAtMs = Date.now() + 60_000;
