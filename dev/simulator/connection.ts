@@ -77,7 +77,7 @@ export class Connection {
     const deviceReadyAtMs = this.unsentFrameBytes.length > 0 ? -Infinity : this.server.nextFrameAtMs;
     const readyAtMs = Math.min(
       this.writes[0]?.readyAtMs ?? Infinity,
-      this.device.isReachable ? deviceReadyAtMs : Infinity,
+      this.device.isReachable ? Math.max(deviceReadyAtMs, this.options.faults.responsesDelayedUntilMs) : Infinity,
     );
     if (!this.isOpen || readyAtMs === Infinity) return;
 
@@ -94,7 +94,8 @@ export class Connection {
     this.nextEvent = null;
     const preset = this.options.getPreset();
     const chunkSize = getChunkSize(preset);
-    if (this.device.isReachable) this.sendNotifications(preset.notificationsPerInterval, chunkSize);
+    const isDelayed = Date.now() < this.options.faults.responsesDelayedUntilMs;
+    if (this.device.isReachable && !isDelayed) this.sendNotifications(preset.notificationsPerInterval, chunkSize);
     if (!this.isOpen) return;
     if (this.server.isRadioRestarting && this.unsentFrameBytes.length === 0) return this.options.onDropped();
     this.sendWriteChunk(chunkSize);

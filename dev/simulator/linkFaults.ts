@@ -12,6 +12,8 @@ export class LinkFaults {
   corruptionRate = 0;
   /** How long each new frame waits in the phone's Bluetooth stack before it is written. */
   writeDelayMs = 0;
+  /** Until this time the device's bytes are delayed, in order. The device still executes each request at once. */
+  responsesDelayedUntilMs = -Infinity;
   private corruptFrameCount = 0;
   /** A null element matches any command. */
   private readonly lostRequestCommands: (number | null)[] = [];
@@ -33,6 +35,10 @@ export class LinkFaults {
   /** Gives the next `frameCount` frames from the device a bad CRC. */
   corruptNextFrames(frameCount: number): void {
     this.corruptFrameCount = frameCount;
+  }
+
+  delayResponses(durationMs: number): void {
+    this.responsesDelayedUntilMs = Date.now() + durationMs;
   }
 
   /** The write of the next request with `command`, or with any, succeeds but the device never receives it. */

@@ -36,6 +36,7 @@ export class SimulatedDevice {
   readonly controlRequests: ReceivedRequest[] = [];
   /** Emits each request just before the device executes it. */
   readonly requestReceived = new Emitter<ReceivedRequest>();
+  readonly connectionAccepted = new Emitter();
   /** For the link: `restarted` ends a connection, and `back_in_range` resumes it. */
   readonly radioChanged = new Emitter<'restarted' | 'back_in_range'>();
   private readonly firmware: Firmware;
@@ -181,6 +182,7 @@ export class SimulatedDevice {
 
   /** Returns the device's side of a new connection. */
   acceptConnection(): ProtocolServer {
+    this.connectionAccepted.emit();
     return new ProtocolServer(this.firmware, {
       onRequest: (request) => this.recordRequest(request),
       takeForcedRefusal: (command) => {

@@ -84,6 +84,8 @@ export class DeviceClient {
   }
 
   async getStatus(): Promise<StatusSnapshot> {
+    // The response to GET_INFO has a request id, and proves that no late status is left to arrive.
+    if (this.queue.canReceiveLateStatus) await this.send({ command: COMMANDS.getInfo });
     return decodeStatus(await this.send({ command: COMMANDS.getStatus }), this.currentMultiplier, Date.now());
   }
 

@@ -38,8 +38,17 @@ export class RequestQueue {
   private readonly inFlightRequests = new Set<PendingRequest>();
   private activeWriteCount = 0;
   private lastRequestId = 0;
+  private isStatusUnanswered = false;
 
   constructor(private readonly link: Pick<DeviceLink, 'sendFrame'>) {}
+
+  /**
+   * True from a GET_STATUS with no response until the next response that has a request id. A status has no id, so the
+   * late one would match a new GET_STATUS. Responses arrive in order, so it cannot follow that next response.
+   */
+  get canReceiveLateStatus(): boolean {
+    return this.isStatusUnanswered;
+  }
 
   /** Resolves to the response payload without its request id. Rejects with a `DeviceError`. */
   send(request: Request): Promise<Uint8Array> {
@@ -58,6 +67,7 @@ export class RequestQueue {
     const request = this.findInFlightRequest(command, payload[0]);
     if (request === undefined) return;
     const responsePayload = command === COMMANDS.getStatus ? payload : payload.subarray(1);
+    this.isStatusUnanswered = false;
     this.removeRequest(request);
     request.resolve(responsePayload);
     request.onResponse?.(responsePayload, request.requestId);
@@ -99,7 +109,9 @@ export class RequestQueue {
       if (request === undefined) return;
       // The deadline timer fires late when the JavaScript thread was blocked.
       const isExpired = request.priority === 'start' && performance.now() - request.enqueuedAtMs > START_DEADLINE_MS;
+      const isAmbiguous = request.command === COMMANDS.getStatus && this.canReceiveLateStatus;
       if (isExpired) this.expireStart(request);
+      else if (isAmbiguous) this.discardRequest(request, 'was discarded: a late status could match it');
       else this.writeRequest(request);
     }
   }
@@ -137,6 +149,7 @@ export class RequestQueue {
     const request = this.findInFlightRequest(command, requestId);
     if (request === undefined) return;
     const reason = decodeEnum(REASON_CODES, reasonCode);
+    this.isStatusUnanswered = false;
     this.removeRequest(request);
     request.reject(new DeviceError('refused', `${describeRequest(request)} was refused: ${reason}`, reason));
     this.writeNextRequest();
@@ -158,6 +171,7 @@ export class RequestQueue {
   }
 
   private failRequest(request: PendingRequest, detail: string): void {
+    if (request.command === COMMANDS.getStatus) this.isStatusUnanswered = true;
     this.removeRequest(request);
     request.reject(new DeviceError('no_response', `${describeRequest(request)} ${detail}`));
   }

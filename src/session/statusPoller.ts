@@ -54,13 +54,12 @@ export class StatusPoller {
     period.isPollDue = period.isRequestPending;
     if (period.isRequestPending) return;
     period.isRequestPending = true;
+    const requestedAtMs = performance.now();
     try {
       const status = await this.options.getStatus();
-      if (this.period !== period) return;
-      period.lastStatusAtMs = performance.now();
-      clearTimeout(period.staleTimer);
-      period.staleTimer = setTimeout(this.options.onStale, STALE_AFTER_MS);
-      this.options.onStatus(status);
+      // A blocked thread delays the response and its timeout alike, so the status can be as old as its request.
+      const isCurrent = this.period === period && performance.now() - requestedAtMs <= STALE_AFTER_MS;
+      if (isCurrent) this.publishStatus(period, status);
     } catch (error) {
       // The stale timer and the link watchdog report a failed poll.
       if (!(error instanceof DeviceError)) throw error;
@@ -68,5 +67,12 @@ export class StatusPoller {
       period.isRequestPending = false;
     }
     if (period.isPollDue && this.period === period) void this.poll();
+  }
+
+  private publishStatus(period: PollingPeriod, status: StatusSnapshot): void {
+    period.lastStatusAtMs = performance.now();
+    clearTimeout(period.staleTimer);
+    period.staleTimer = setTimeout(this.options.onStale, STALE_AFTER_MS);
+    this.options.onStatus(status);
   }
 }

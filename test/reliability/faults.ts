@@ -34,6 +34,7 @@ export const FAULTS = {
   total_corruption: createLinkFault('corruptionRate', 1),
   short_write_delay: createLinkFault('writeDelayMs', 400),
   long_write_delay: createLinkFault('writeDelayMs', 2500),
+  late_responses: { begin: ({ faults }) => faults.delayResponses(3500) },
   lost_control_request: { begin: ({ faults }) => faults.loseNextRequest('control') },
   lost_control_response: createLostResponse('control'),
   lost_status_response: createLostResponse('getStatus'),

@@ -25,6 +25,7 @@ export class RequestMonitor {
 
   constructor(private readonly device: SimulatedDevice) {
     device.requestReceived.subscribe((request) => this.handleRequest(request));
+    device.connectionAccepted.subscribe(() => (this.unusedConfirmations = []));
   }
 
   /** Allows `requestName` to reach the device once, on the current connection. */
@@ -42,11 +43,8 @@ export class RequestMonitor {
 
   private handleRequest({ command, action }: ReceivedRequest) {
     const requestName = action ?? command;
-    // GET_INFO begins a connection.
-    if (requestName === 'getInfo') {
-      this.unusedConfirmations = [];
-      return;
-    }
+    // GET_INFO is how the app detects another serial number.
+    if (requestName === 'getInfo') return;
     const { serial } = this.device.config;
     this.sessionSerial ??= serial;
     if (serial !== this.sessionSerial) {
