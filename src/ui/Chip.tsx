@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { OPACITY, RADII, SPACING, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
@@ -13,6 +13,7 @@ const CHIP_COLORS = {
   unselected: { background: 'surfaceMuted', foreground: 'textSecondary' },
   radio: { background: 'text', foreground: 'background' },
   checkbox: { background: 'accentTint', foreground: 'accent' },
+  compact: { background: 'accent', foreground: 'onAccent' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 interface ChipProps {
@@ -22,16 +23,38 @@ interface ChipProps {
   /** `radio` for a filter with one choice; `checkbox` for an independent toggle, which shows a tick. */
   role?: ChipRole;
   isDisabled?: boolean;
+  /** For a row that must fit a narrow window. A solid fill replaces the tick, and the text scales less. */
+  isCompact?: boolean;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', isDisabled = false }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  isDisabled = false,
+  isCompact = false,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = CHIP_COLORS[isSelected ? role : 'unselected'];
+  const selectedAppearance = isCompact ? 'compact' : role;
+  const { background, foreground } = CHIP_COLORS[isSelected ? selectedAppearance : 'unselected'];
+  const showsTick = isSelected && selectedAppearance === 'checkbox';
   return (
     <Touchable role={role} aria-label={label} aria-checked={isSelected} disabled={isDisabled} onPress={() => onPress()}>
-      <View style={[styles.chip, { backgroundColor: colors[background] }, isDisabled && styles.disabled]}>
-        {role === 'checkbox' && isSelected && <Icon icon={Check} color={foreground} size={16} />}
-        <Text variant="label" color={foreground}>
+      <View
+        style={[
+          styles.chip,
+          (showsTick || isCompact) && styles.narrowChip,
+          { backgroundColor: colors[background] },
+          isDisabled && styles.disabled,
+        ]}
+      >
+        {showsTick && <Icon icon={Check} color={foreground} size={16} />}
+        <Text
+          variant="label"
+          color={foreground}
+          maxFontSizeMultiplier={isCompact ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
+        >
           {label}
         </Text>
       </View>
@@ -60,10 +83,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: SPACING.xs,
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
   },
+  narrowChip: { paddingHorizontal: 10 },
   disabled: { opacity: OPACITY.disabled },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   rowContent: { gap: 6, paddingHorizontal: SPACING.lg },
