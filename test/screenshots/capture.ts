@@ -42,6 +42,8 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
     const { fontScale, insets, ...viewport } = LAYOUTS[layoutName];
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    // With paused timers, a virtualized list measures its scaled rows only in the render for the next theme.
+    if (fontScale !== 1) await setFontScale(page, fontScale);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_TIME_MS);
