@@ -23,6 +23,7 @@ interface FullScreenHeaderProps {
 
 function SingleRowHeader(props: FullScreenHeaderProps): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
+  const deviceName = useSessionState((state) => state.info.name);
   const isStartOverdue = useIsStartOverdue();
   const startText = useSessionState(
     ({ pendingStart }) => pendingStart && describeExpectedStart(pendingStart, isStartOverdue),
@@ -30,7 +31,7 @@ function SingleRowHeader(props: FullScreenHeaderProps): ReactElement {
   return (
     <Header
       {...props}
-      subtitle={startText ?? undefined}
+      subtitle={[`Connected device: ${deviceName}`, startText].filter(Boolean).join(' · ')}
       action={
         <View style={styles.status}>
           <DeviceStateBadge deviceState={deviceState} />
