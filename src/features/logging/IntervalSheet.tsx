@@ -27,7 +27,7 @@ export function IntervalSheet({ initialIntervalS, onChange, onClose }: IntervalS
   return (
     <InputSheet
       title="Logging interval"
-      subtitle="A shorter interval shows more detail and fills the memory sooner"
+      subtitle="Shorter shows more detail, but fills the memory sooner"
       submitLabel="Done"
       isValid={intervalS !== null}
       isDirty={text !== String(initialIntervalS)}

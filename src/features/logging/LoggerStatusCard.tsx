@@ -13,6 +13,7 @@ import { formatDuration } from '@/ui/formatTime';
 import { ProgressRing } from '@/ui/Progress';
 import { MAX_FONT_SCALE, Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import type { Logger } from './logger';
 import { STALE_REASON } from './loggerAvailability';
@@ -43,7 +44,10 @@ export function LoggerStatusCard({ logger, config, onStart, onStop }: LoggerStat
   const startReason = useLoggerDisabledReason(logger, 'start');
   const stopReason = useLoggerDisabledReason(logger, 'stop');
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // Two buttons would stack in a narrow window, so it shows only the one that fits the state.
+  const isNarrow = useIsNarrowWindow();
   const { isCurrent, edits } = state;
+  const isIdle = config.state === 'idle';
   const isRecording = config.state === 'recording';
   const intervalS = (isRecording ? undefined : edits.intervalS) ?? config.intervalS;
   const usedText = isCurrent ? formatPercent(config.memoryUsedPct) : PLACEHOLDER;
@@ -79,22 +83,26 @@ export function LoggerStatusCard({ logger, config, onStart, onStop }: LoggerStat
         </View>
       </View>
       <ButtonRow>
-        <Button
-          label="Start recording"
-          variant={isRecording ? 'secondary' : 'primary'}
-          isDisabled={startReason !== null}
-          accessibilityHint={startReason ?? undefined}
-          onPress={onStart}
-          style={[BUTTON_ROW_ITEM, styles.button]}
-        />
-        <Button
-          label="Stop recording"
-          variant={isRecording ? 'primary' : 'secondary'}
-          isDisabled={stopReason !== null}
-          accessibilityHint={stopReason ?? undefined}
-          onPress={onStop}
-          style={[BUTTON_ROW_ITEM, styles.button]}
-        />
+        {(!isNarrow || isIdle) && (
+          <Button
+            label="Start recording"
+            variant={isRecording ? 'secondary' : 'primary'}
+            isDisabled={startReason !== null}
+            accessibilityHint={startReason ?? undefined}
+            onPress={onStart}
+            style={[BUTTON_ROW_ITEM, styles.button]}
+          />
+        )}
+        {(!isNarrow || !isIdle) && (
+          <Button
+            label="Stop recording"
+            variant={isRecording ? 'primary' : 'secondary'}
+            isDisabled={stopReason !== null}
+            accessibilityHint={stopReason ?? undefined}
+            onPress={onStop}
+            style={[BUTTON_ROW_ITEM, styles.button]}
+          />
+        )}
       </ButtonRow>
       {reason !== null && reason !== STALE_REASON && (
         <Text variant="caption" color="textSecondary" align="center">

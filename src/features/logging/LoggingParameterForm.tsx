@@ -45,7 +45,7 @@ export function LoggingParameterForm({ logger, config }: { logger: Logger; confi
 
   function describeChannel(channel: LoggingChannel, names: string): string {
     const isOnDevice = config.channels.includes(channel);
-    if (channels.includes(channel) !== isOnDevice) return `${names} · ${isOnDevice ? 'On' : 'Off'} on the device`;
+    if (channels.includes(channel) !== isOnDevice) return `${names} · Device has ${isOnDevice ? 'On' : 'Off'}`;
     return unmeasuredChannels.includes(channel) ? 'Not measured by this device' : names;
   }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
 import { formatCount } from '@/ui/formatNumber';
@@ -27,6 +28,7 @@ export function PendingEditsFooter({ logger, editCount, onWrite }: PendingEditsF
           accessibilityLabel="Undo changes"
           variant="secondary"
           onPress={() => logger.discardEdits()}
+          style={styles.undoButton}
         />
         <Button
           label="Write to device"
@@ -38,3 +40,6 @@ export function PendingEditsFooter({ logger, editCount, onWrite }: PendingEditsF
     </>
   );
 }
+
+// No minimum width, so that it fits beside the longer label on a small phone.
+const styles = StyleSheet.create({ undoButton: { flexGrow: 1 } });

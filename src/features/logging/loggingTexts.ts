@@ -26,6 +26,6 @@ export function describeParameters({ intervalS, channels, stopMode }: LoggingPar
   return [
     labels.join(', ') || 'No channels',
     `every ${formatQuantity(intervalS, 's')}`,
-    `ends ${STOP_MODE_LABELS[stopMode].toLowerCase()}`,
+    `ends\u00A0${STOP_MODE_LABELS[stopMode].toLowerCase()}`,
   ].join(' · ');
 }

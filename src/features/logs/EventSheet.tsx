@@ -11,6 +11,7 @@ import { formatDateTimeWithOffset } from '@/ui/formatTime';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { ReadingCard } from '../readings/ReadingCard';
 import { formatSettingChange } from './eventValues';
@@ -63,10 +64,11 @@ interface EventSheetProps {
 }
 
 export function EventSheet({ event, deviceType, onOpenTrip, onClose }: EventSheetProps): ReactElement {
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   return (
     <Sheet
       title={describeEvent(event, deviceType)}
-      subtitle={`${formatDateTimeWithOffset(event.at)} · Event\u00A0${event.index}`}
+      subtitle={`${formatDateTimeWithOffset(event.at)}${separator}Event\u00A0${event.index}`}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -141,7 +141,8 @@ export function LogView({
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  content: { paddingHorizontal: SPACING.lg },
+  // The growth centres an empty state.
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   section: { gap: SPACING.md, paddingBottom: SPACING.sm },
   lastRow: { paddingBottom: SPACING.sm },
 });

@@ -12,6 +12,7 @@ import { formatTime } from '@/ui/formatTime';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { useSaveFile } from '../files/useSaveFile';
 import { TransferCard } from '../transfer/TransferCard';
@@ -43,6 +44,7 @@ function SaveLogRow({ filter }: { filter: LogFilter }): ReactElement {
   const isConnected = useSessionState((state) => state.link === 'connected');
   const events = useStore(store, (state) => state.events);
   const freshness = useStore(store, (state) => describeFreshness(state, isConnected));
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const { saveFile, isSaving } = useSaveFile();
   const [isChoosing, setIsChoosing] = useState(false);
   const filteredCount = filterEvents(events, filter).length;
@@ -58,7 +60,7 @@ function SaveLogRow({ filter }: { filter: LogFilter }): ReactElement {
   }
 
   return (
-    <FooterRow text={events.length === 0 ? 'No events to save' : `${filteredText} · ${freshness}`}>
+    <FooterRow text={events.length === 0 ? 'No events to save' : `${filteredText}${separator}${freshness}`}>
       <Button
         label="Save to file"
         icon={Download}

@@ -10,6 +10,7 @@ import { CardGroup } from '@/ui/Card';
 import { formatCount } from '@/ui/formatNumber';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { TripSummaryCard } from './TripSummaryCard';
 
@@ -32,6 +33,7 @@ interface TripOverviewProps {
 
 /** The trip summary, or the row that leads to it. A log with no trip has neither. */
 export function TripOverview({ events, isComplete, isExpanded, onExpand }: TripOverviewProps): ReactElement | null {
+  const isNarrow = useIsNarrowWindow();
   const summary = useMemo(() => summarizeTrips(events), [events]);
   if (summary === null) return null;
   if (isExpanded) {
@@ -43,7 +45,7 @@ export function TripOverview({ events, isComplete, isExpanded, onExpand }: TripO
       <ListRow
         title="Trip summary"
         subtitle={isComplete ? describeTrips(summary) : INCOMPLETE_TEXT}
-        leading={<IconTile icon={ChartColumn} />}
+        leading={!isNarrow && <IconTile icon={ChartColumn} />}
         hasChevron
         onPress={onExpand}
       />

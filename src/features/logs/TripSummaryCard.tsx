@@ -6,17 +6,15 @@ import { TRIP_CAUSE_LABELS } from '@/domain/tripCause';
 import type { TripSummary } from '@/domain/tripSummary';
 import { Card } from '@/ui/Card';
 import { formatCount, formatNumber } from '@/ui/formatNumber';
-import { formatDate, formatDateTime } from '@/ui/formatTime';
+import { formatDate, formatDateTime, preventLineBreaks } from '@/ui/formatTime';
 import { ProgressBar } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { createStyles, SPACING } from '@/ui/theme';
 
+import { formatHour } from './formatHour';
+
 const HISTOGRAM_HEIGHT = 48;
 const AXIS_HOURS = [0, 6, 12, 18];
-
-function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 function HourHistogram({ countsByHour }: Pick<TripSummary, 'countsByHour'>): ReactElement {
   const styles = useStyles();
@@ -65,10 +63,10 @@ export function TripSummaryCard({ summary }: { summary: TripSummary }): ReactEle
     <Card style={styles.card}>
       <View>
         <Text role="heading" variant="title">
-          {`${formatCount(tripCount, 'trip')} since ${formatDate(firstTrip.at)}`}
+          {`${formatCount(tripCount, 'trip')} since ${preventLineBreaks(formatDate(firstTrip.at))}`}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {`Last: ${getEnumLabel(TRIP_CAUSE_LABELS, lastTrip.cause).toLowerCase()}, ${formatDateTime(lastTrip.at)}`}
+          {`Last: ${getEnumLabel(TRIP_CAUSE_LABELS, lastTrip.cause).toLowerCase()}, ${preventLineBreaks(formatDateTime(lastTrip.at))}`}
         </Text>
       </View>
       <View style={styles.causes}>
@@ -97,7 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   causes: { gap: SPACING.sm },
   section: { gap: SPACING.xs },
   sectionTitle: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
-  histogram: { height: HISTOGRAM_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  histogram: { height: HISTOGRAM_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginTop: SPACING.xs },
   bar: { flex: 1, minHeight: 3, borderRadius: 2, backgroundColor: colors.danger },
   emptyBar: { backgroundColor: colors.border },
   axis: { flexDirection: 'row' },

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,9 +10,11 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { formatCount, formatNumber } from '@/ui/formatNumber';
 import { formatDuration } from '@/ui/formatTime';
+import { IconButton } from '@/ui/IconButton';
 import { ProgressBar } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { describeDeviceError } from '../dashboard/describeDeviceError';
 import type { RunningTransfer, Transfer } from './transfer';
@@ -19,7 +22,7 @@ import type { RunningTransfer, Transfer } from './transfer';
 function describeProgress({ progress, remainingS }: RunningTransfer, recordName: string, isPaused: boolean): string {
   if (progress === null) return isPaused ? 'Starts when the link is back' : 'Starting…';
   const count = `${formatNumber(progress.receivedCount)} of ${formatCount(progress.totalCount, recordName)}`;
-  if (isPaused) return `${count} · Continues when the link is back`;
+  if (isPaused) return `${count}\nContinues when the link is back`;
   if (remainingS === null) return count;
   const roundedS = remainingS > 90 ? 60 * Math.round(remainingS / 60) : Math.ceil(remainingS);
   return `${count} · ${formatDuration(roundedS)}\u00A0left`;
@@ -50,6 +53,7 @@ export function TransferCard({
 }: TransferCardProps): ReactElement | null {
   const state = useStore(transfer.store);
   const isPaused = !useSessionState(isActive);
+  const isNarrow = useIsNarrowWindow();
 
   if (state.status === 'failed') {
     const action = onRetry && { label: 'Retry', onPress: onRetry };
@@ -73,7 +77,11 @@ export function TransferCard({
             {describeProgress(state, recordName, isPaused)}
           </Text>
         </View>
-        <Button label="Cancel" accessibilityLabel="Cancel download" variant="text" onPress={cancel} />
+        {isNarrow ? (
+          <IconButton icon={X} label="Cancel download" color="accent" onPress={cancel} />
+        ) : (
+          <Button label="Cancel" accessibilityLabel="Cancel download" variant="text" onPress={cancel} />
+        )}
       </View>
       <ProgressBar label={title} fraction={fraction} color={isPaused ? 'warningGraphic' : 'accent'} />
     </Frame>

@@ -1,0 +1,4 @@
+/** Returns "06:00" for 6. */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
