@@ -25,6 +25,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  /** Smaller text and padding, for a sheet above the keyboard. */
+  isCompact?: boolean;
 }
 
 export function Banner({
@@ -33,15 +35,16 @@ export function Banner({
   tone = 'warning',
   icon = TONE_ICONS[tone],
   action,
+  isCompact = false,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, tint } = TONE_COLORS[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[tint] }]}>
+    <View style={[styles.banner, isCompact && styles.compactBanner, { backgroundColor: colors[tint] }]}>
       <View accessible role="alert" style={styles.summary}>
-        <Icon icon={icon} color={foreground} />
+        <Icon icon={icon} color={foreground} size={isCompact ? 16 : undefined} />
         <View style={styles.labels}>
-          <Text variant="bodyStrong" color={foreground}>
+          <Text variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={foreground}>
             {title}
           </Text>
           {message !== undefined && (
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
   },
+  compactBanner: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADII.tile },
   // The action wraps to its own line where the text would get less than flexBasis.
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from './Banner';
@@ -6,10 +6,10 @@ import { Button, BUTTON_ROW_ITEM, ButtonRow } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'children'> {
+interface ConfirmSheetProps extends Omit<SheetProps, 'onClose' | 'footer'> {
   message?: string;
-  /** A hazard of confirming, shown as a warning banner. */
-  warning?: string;
+  /** A field that stays visible above the buttons, however long `children` is. */
+  footerField?: ReactNode;
   /** The failure of the last attempt, shown as an error banner. */
   error?: string | null;
   confirmLabel: string;
@@ -25,10 +25,8 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'chi
 
 /** A `Sheet` that asks one question. `children` holds any input. */
 export function ConfirmSheet({
-  title,
-  subtitle,
   message,
-  warning,
+  footerField,
   error,
   children,
   confirmLabel,
@@ -38,30 +36,38 @@ export function ConfirmSheet({
   isBusy = false,
   onConfirm,
   onCancel,
+  ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet
-      title={title}
-      subtitle={subtitle}
+      {...sheetProps}
       onClose={onCancel}
       footer={
-        <ButtonRow>
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} style={styles.button} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isDisabled={isConfirmDisabled}
-            isLoading={isBusy}
-            onPress={onConfirm}
-            style={styles.button}
-          />
-        </ButtonRow>
+        <>
+          {footerField}
+          {error ? <Banner tone="danger" title={error} isCompact /> : null}
+          <ButtonRow>
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} style={styles.button} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isDisabled={isConfirmDisabled}
+              isLoading={isBusy}
+              onPress={onConfirm}
+              style={styles.button}
+            />
+          </ButtonRow>
+        </>
       }
     >
-      {message ? <Text color="textSecondary">{message}</Text> : null}
-      {warning ? <Banner tone="warning" title={warning} /> : null}
-      {children}
-      {error ? <Banner tone="danger" title={error} /> : null}
+      {message ? (
+        <>
+          <Text color="textSecondary">{message}</Text>
+          {children}
+        </>
+      ) : (
+        children
+      )}
     </Sheet>
   );
 }

@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SIZES, SPACING } from './theme';
+import { ToastSlot } from './ToastSlot';
 
 /** The margins of screen content. Pass it as `contentContainerStyle` to a list in a screen that does not scroll. */
 export const CONTENT_PADDING = {
@@ -26,7 +28,12 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** Handles the background, the safe areas, the keyboard and the content width on tablets. */
+/** A separate component, so that a change of focus does not render the whole screen. */
+function ScreenToastSlot({ bottomInset }: { bottomInset: number }): ReactElement | null {
+  return useIsFocused() ? <ToastSlot bottomInset={bottomInset} /> : null;
+}
+
+/** Handles the background, the safe areas, the keyboard, toasts and the content width on tablets. */
 export function Screen({
   header,
   footer,
@@ -59,6 +66,7 @@ export function Screen({
           </View>
         </KeyboardAvoidingView>
       )}
+      <ScreenToastSlot bottomInset={bodyInsets.paddingBottom} />
       {footer ? (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
           <View style={[styles.footerContent, widthStyle]}>{footer}</View>

@@ -1,28 +1,39 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { use, useEffect, useEffectEvent, useId, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsSheetCovered } from './SheetHost';
-import { SheetScrollView } from './SheetScrollView';
-import { Text } from './Text';
+import { SheetHeading, type SheetHeadingProps } from './SheetHeading';
+import { SheetTopBarContext, useIsSheetCovered } from './SheetHost';
+import { SHEET_MARGIN, SheetScrollView } from './SheetScrollView';
 import { createStyles, RADII, SPACING } from './theme';
 import { hideToast } from './toast';
+import { ToastSlot } from './ToastSlot';
 
 const TRANSITION_MS = 180;
 const MAX_WIDTH = 560;
+/** With less height than this above the keyboard, in points at the default text size, the sheet is compact. */
+const MIN_REGULAR_HEIGHT = 480;
 
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
+export interface SheetProps extends Omit<SheetHeadingProps, 'isCompact'> {
   /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
   onClose: () => void;
-  /** Scrolls with the title. */
+  /** Scrolls below the title and the warning. */
   children?: ReactNode;
-  /** Buttons that stay visible below the scrolling content and above the keyboard. */
+  /** Controls that stay visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** False omits the `topBar` of `SheetHost`. */
+  showsTopBar?: boolean;
 }
 
 /**
@@ -41,10 +52,22 @@ export function Sheet(props: SheetProps): ReactElement {
   );
 }
 
-function SheetOverlay({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
+function SheetOverlay({
+  title,
+  subtitle,
+  warning,
+  onClose,
+  children,
+  footer,
+  showsTopBar = true,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsSheetCovered();
+  const topBar = use(SheetTopBarContext);
+  const { fontScale } = useWindowDimensions();
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const isCompact = availableHeight / fontScale < MIN_REGULAR_HEIGHT;
 
   const handleOpen = useEffectEvent(() => {
     hideToast();
@@ -82,27 +105,20 @@ function SheetOverlay({ title, subtitle, onClose, children, footer }: SheetProps
         behavior="padding"
         // The keyboard covers the bottom inset, which the panel already includes.
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}
       >
-        <Animated.View
-          entering={FadeInDown.duration(TRANSITION_MS)}
-          style={[styles.panel, { paddingBottom: insets.bottom }]}
-        >
-          <SheetScrollView>
-            <View style={styles.titles}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="caption" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-            {children}
-          </SheetScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
+        <View onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)} style={styles.container}>
+          <Animated.View
+            entering={FadeInDown.duration(TRANSITION_MS)}
+            style={[styles.panel, { paddingBottom: insets.bottom + (isCompact ? SPACING.sm : SPACING.lg) }]}
+          >
+            {showsTopBar && topBar}
+            <ToastSlot isInSheet />
+            <SheetHeading title={title} subtitle={subtitle} warning={warning} isCompact={isCompact} />
+            {children ? <SheetScrollView>{children}</SheetScrollView> : null}
+            {footer ? <View style={[styles.footer, isCompact && styles.compactFooter]}>{footer}</View> : null}
+          </Animated.View>
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
@@ -111,16 +127,17 @@ function SheetOverlay({ title, subtitle, onClose, children, footer }: SheetProps
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   backdropTarget: { flex: 1 },
-  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  titles: { gap: 2 },
-  footer: { gap: SPACING.sm, paddingHorizontal: 20, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.md, paddingHorizontal: SHEET_MARGIN, paddingTop: SPACING.md },
+  compactFooter: { gap: SPACING.sm, paddingTop: SPACING.xs },
 }));

@@ -10,17 +10,28 @@ interface SheetStack {
 
 const SheetStackContext = createContext<SheetStack | null>(null);
 
+/** The `topBar` of the nearest `SheetHost`. */
+export const SheetTopBarContext = createContext<ReactNode>(null);
+
+interface SheetHostProps {
+  /** Shown at the top of each sheet, for controls that must stay within reach. */
+  topBar?: ReactNode;
+  children: ReactNode;
+}
+
 /** Renders open sheets above `children`, and hides `children` from screen readers meanwhile. */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ topBar, children }: SheetHostProps): ReactElement {
   const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
   return (
     <SheetStackContext value={{ sheetIds, setSheetIds }}>
-      <PortalProvider>
-        {/* Without collapsable={false}, a change of aria-hidden would reparent every native view inside. */}
-        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
+      <SheetTopBarContext value={topBar}>
+        <PortalProvider>
+          {/* Without collapsable={false}, a change of aria-hidden would reparent every native view inside. */}
+          <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </PortalProvider>
+      </SheetTopBarContext>
     </SheetStackContext>
   );
 }

@@ -1,7 +1,11 @@
-import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { ScrollView, View } from 'react-native';
 
-import { SPACING } from './theme';
+import { createStyles, SPACING } from './theme';
+
+export const SHEET_MARGIN = 20;
+/** Far above the heading's 1, so that the content gives up its height first. */
+const CONTENT_FLEX_SHRINK = 10_000;
 
 type FieldRef = RefObject<View | null>;
 
@@ -10,18 +14,24 @@ export const FieldFocusContext = createContext<((fieldRef: FieldRef) => void) | 
 
 /**
  * The scrolling content of a sheet. The keyboard shrinks it, and an error makes it longer. Each time, it scrolls to the
- * field that last had focus, which iOS does not do by itself.
+ * field that last had focus, which iOS does not do by itself. It is never shorter than that field.
  */
 export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<FieldRef | null>(null);
+  const [focusedFieldHeight, setFocusedFieldHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - viewportHeight > SPACING.sm;
 
   function scrollToField(): void {
     if (contentRef.current === null) return;
-    focusedFieldRef.current?.current?.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - SPACING.md, animated: false }),
-    );
+    focusedFieldRef.current?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      setFocusedFieldHeight(height);
+      scrollViewRef.current?.scrollTo({ y: top - SPACING.xs, animated: false });
+    });
   }
 
   function handleFieldFocus(fieldRef: FieldRef): void {
@@ -34,9 +44,15 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
       ref={scrollViewRef}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToField}
-      onContentSizeChange={scrollToField}
-      style={styles.scrollView}
+      onLayout={({ nativeEvent }) => {
+        setViewportHeight(nativeEvent.layout.height);
+        scrollToField();
+      }}
+      onContentSizeChange={(_width, height) => {
+        setContentHeight(height);
+        scrollToField();
+      }}
+      style={[styles.scrollView, isOverflowing && styles.dividers, { minHeight: focusedFieldHeight + SPACING.sm }]}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <FieldFocusContext value={handleFieldFocus}>{children}</FieldFocusContext>
@@ -45,7 +61,14 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: 20, paddingTop: SPACING.xl, paddingBottom: SPACING.lg },
-});
+const useStyles = createStyles(({ colors }) => ({
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: CONTENT_FLEX_SHRINK,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.surface,
+  },
+  dividers: { borderColor: colors.border },
+  content: { gap: SPACING.md, paddingHorizontal: SHEET_MARGIN, paddingVertical: SPACING.xs },
+}));

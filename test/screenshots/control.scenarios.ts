@@ -57,7 +57,7 @@ test('control password lock', async ({ page }) => {
     await pressButton(page, 'Start');
     await page.getByText(expectedError).waitFor();
   }
-  await captureFrozenState(page, 'control-password-locked');
+  await captureFrozenState(page, 'control-password-locked', INPUT_LAYOUT_NAMES);
 });
 
 test('control problems', async ({ page }) => {

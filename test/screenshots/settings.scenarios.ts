@@ -4,7 +4,7 @@ import { DEFAULT_PASSWORD } from '../../dev/simulator/deviceConfig';
 import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
 import { serializeSamples } from '../helpers/fileSamples';
 import { createSettingsContent } from '../helpers/settingsSamples';
-import { captureFrozenState, captureState } from './capture';
+import { captureFrozenState, captureState, INPUT_LAYOUT_NAMES } from './capture';
 import { LONG_DEVICE_NAME, replaceDevice } from './replaceDevice';
 
 const FILE_SAMPLES = {
@@ -56,7 +56,7 @@ test('settings: groups, search and editors', async ({ page }) => {
   await captureState(page, 'settings-communication');
   await pressButton(page, /^Bluetooth power,/);
   await page.getByLabel('New value').fill('9');
-  await captureState(page, 'settings-editor-invalid');
+  await captureState(page, 'settings-editor-invalid', INPUT_LAYOUT_NAMES);
   await pressButton(page, 'Cancel');
   await pressButton(page, /^Modbus speed,/);
   await captureState(page, 'settings-editor-options');
@@ -89,7 +89,7 @@ test('settings: review and result', async ({ page }) => {
   await pressButton(page, 'Write to device');
   await submitPassword(page, '1111');
   await page.getByText(/^Wrong password/).waitFor();
-  await captureState(page, 'settings-review');
+  await captureState(page, 'settings-review', INPUT_LAYOUT_NAMES);
 
   await runOnSimulator(page, ({ device }) => device.clampNextWrite('currentUnbalanceLimit', 15));
   await submitPassword(page, DEFAULT_PASSWORD);
@@ -108,7 +108,7 @@ test('settings: warnings and unknown outcome', async ({ page }) => {
   await captureState(page, 'settings-groups-pending');
   await pressButton(page, 'Communication');
   await pressButton(page, 'Write to device');
-  await captureState(page, 'settings-review-warnings');
+  await captureState(page, 'settings-review-warnings', INPUT_LAYOUT_NAMES);
 
   await runOnSimulator(page, ({ device }) => {
     device.requestReceived.subscribe(({ command }) => command === 'writeSettings' && device.setInRange(false));

@@ -44,18 +44,20 @@ export function ControlSheet({ action, onClose }: { action: ControlAction; onClo
       isInputInvalid={command === null}
       onConfirm={sendCommand}
       onClose={onClose}
-    >
-      {action === 'start_with_delay' && (
-        <TextField
-          label="Delay"
-          unit="s"
-          inputMode="numeric"
-          value={delayText}
-          onChangeText={setDelayText}
-          hint={DELAY_HINT}
-          error={command === null && delayText !== '' ? `Enter a whole number, ${DELAY_HINT}` : null}
-        />
-      )}
-    </DeviceActionSheet>
+      showsTopBar={action !== 'stop'}
+      field={
+        action === 'start_with_delay' && (
+          <TextField
+            label="Delay"
+            unit="s"
+            inputMode="numeric"
+            value={delayText}
+            onChangeText={setDelayText}
+            hint={DELAY_HINT}
+            error={command === null && delayText !== '' ? `Enter a whole number, ${DELAY_HINT}` : null}
+          />
+        )
+      }
+    />
   );
 }

@@ -7,22 +7,26 @@ import { HeaderButton } from '@/ui/Header';
 
 import { ControlSheet } from './ControlSheet';
 
+export function StopButton({ onPress }: { onPress: () => void }): ReactElement {
+  const deviceName = useSessionState((state) => state.info.name);
+  return (
+    <HeaderButton
+      label="Stop"
+      accessibilityLabel={`Stop ${deviceName}`}
+      icon={Square}
+      variant="danger"
+      onPress={onPress}
+    />
+  );
+}
+
 /** Shown whenever Stop can be sent. */
 export function HeaderStopButton(): ReactElement {
-  const deviceName = useSessionState((state) => state.info.name);
   const isEnabled = useSessionState((state) => getControlDisabledReason(state, 'stop') === null);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      {isEnabled && (
-        <HeaderButton
-          label="Stop"
-          accessibilityLabel={`Stop ${deviceName}`}
-          icon={Square}
-          variant="danger"
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
+      {isEnabled && <StopButton onPress={() => setIsConfirming(true)} />}
       {isConfirming && <ControlSheet action="stop" onClose={() => setIsConfirming(false)} />}
     </>
   );

@@ -20,6 +20,9 @@ interface DeviceActionSheetProps {
   message?: string;
   warning?: string;
   children?: ReactNode;
+  /** An input of the request. The password field then scrolls with it, as two fixed fields would not fit. */
+  field?: ReactNode;
+  showsTopBar?: boolean;
   confirmLabel: string;
   isDestructive?: boolean;
   /** Asks for the password, unless the device has accepted it on this connection. */
@@ -28,6 +31,8 @@ interface DeviceActionSheetProps {
   disabledReason?: string | null;
   /** Disables the confirm button for input that shows its own error. */
   isInputInvalid?: boolean;
+  /** Disables the confirm button, with a spinner, while the content is being read from the device. */
+  isLoading?: boolean;
   /** Runs at most once at a time. A rejection is shown in the sheet; otherwise the sheet closes. */
   onConfirm: () => Promise<void> | void;
   onClose: () => void;
@@ -43,7 +48,9 @@ export function DeviceActionSheet({
   requiresPassword,
   disabledReason,
   isInputInvalid = false,
+  isLoading = false,
   children,
+  field,
   onConfirm,
   onClose,
   ...sheetProps
@@ -78,7 +85,7 @@ export function DeviceActionSheet({
   }
 
   async function confirm(): Promise<void> {
-    if (phaseRef.current !== 'idle' || isConfirmDisabled) return;
+    if (phaseRef.current !== 'idle' || isConfirmDisabled || isLoading) return;
     phaseRef.current = 'confirming';
     setIsBusy(true);
     setError(null);
@@ -101,24 +108,32 @@ export function DeviceActionSheet({
     return `Wrong password. ${formatCount(session.passwordLock.getRemainingAttemptCount(), 'try', 'tries')} left.`;
   }
 
+  const passwordField = asksPassword && (
+    <PasswordField
+      value={password}
+      error={getPasswordError()}
+      onChangeText={setPassword}
+      onSubmitEditing={() => void confirm()}
+    />
+  );
   return (
     <ConfirmSheet
       {...sheetProps}
       subtitle={subtitle}
       error={blockingReason ?? (error === null || isWrongPassword ? null : describeDeviceError(error))}
       isConfirmDisabled={isConfirmDisabled}
-      isBusy={isBusy}
+      isBusy={isBusy || (isLoading && blockingReason === null)}
       onConfirm={() => void confirm()}
       onCancel={close}
+      footerField={!field && passwordField}
     >
-      {children}
-      {asksPassword && (
-        <PasswordField
-          value={password}
-          error={getPasswordError()}
-          onChangeText={setPassword}
-          onSubmitEditing={() => void confirm()}
-        />
+      {field ? (
+        <>
+          {field}
+          {passwordField}
+        </>
+      ) : (
+        children
       )}
     </ConfirmSheet>
   );

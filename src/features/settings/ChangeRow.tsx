@@ -16,6 +16,7 @@ interface ChangeRowProps {
   newValue: number | null;
   newValueColor?: ColorName;
   note?: string;
+  noteColor?: ColorName;
 }
 
 /** A setting's name and two of its values, as a row of a `CardGroup`. */
@@ -25,6 +26,7 @@ export function ChangeRow({
   newValue,
   newValueColor = 'accent',
   note,
+  noteColor = 'textSecondary',
 }: ChangeRowProps): ReactElement {
   const oldText = oldValue === null ? 'Absent' : formatValue(setting, oldValue);
   const newText = newValue === null ? 'Absent' : formatValue(setting, newValue);
@@ -46,7 +48,7 @@ export function ChangeRow({
         </View>
       </View>
       {note !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color={noteColor}>
           {note}
         </Text>
       )}

@@ -2,20 +2,25 @@ import { useState, type ReactElement } from 'react';
 
 import { getPendingChanges, isSwitchingProtectionOff, type SettingChange } from '@/domain/settings/settingChange';
 import { useSessionState } from '@/session/SessionContext';
-import { Banner } from '@/ui/Banner';
 import { CardGroup } from '@/ui/Card';
 import { formatCount } from '@/ui/formatNumber';
 
 import { DeviceActionSheet } from '../dashboard/DeviceActionSheet';
 import { ChangeRow } from './ChangeRow';
 import { getSettingsWriteDisabledReason } from './describeProblems';
-import { formatList } from './formatSetting';
 import { useDeviceSettings, useSettingsState } from './SettingsProvider';
 import { getSettingParams } from './settingsState';
 
-function formatNames(changes: readonly SettingChange[]): string {
-  const names = changes.map(({ name }) => name);
-  return formatList(names, 'and');
+function getWarning(changes: readonly SettingChange[]): string | undefined {
+  const canDropLink = changes.some(({ definition }) => definition?.canDropLink);
+  const isReadingOldValues = !state.isSnapshotCurrent && state.readError === null;
+  if (!changes.some(isSwitchingProtectionOff)) return canDropLink ? 'This can drop the link' : undefined;
+  return canDropLink ? 'This switches a protection off and can drop the link' : 'This switches a protection off';
+}
+
+function describeRisk(change: SettingChange): string | undefined {
+  if (isSwitchingProtectionOff(change)) return 'Will no longer protect the motor';
+  return change.definition?.canDropLink ? 'You may have to move closer' : undefined;
 }
 
 /** Lists the pending edits and their risks, takes the password, and writes. */
@@ -26,8 +31,8 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactElement 
   // The sheet keeps its content while its own write changes the state.
   const [sentChanges, setSentChanges] = useState<SettingChange[] | null>(null);
   const changes = sentChanges ?? getPendingChanges(getSettingParams(state));
-  const protectionChanges = changes.filter(isSwitchingProtectionOff);
-  const linkChanges = changes.filter(({ definition }) => definition?.canDropLink);
+  const riskyChanges = changes.filter((change) => describeRisk(change) !== undefined);
+  const otherChanges = changes.filter((change) => describeRisk(change) === undefined);
 
   async function writeChanges(): Promise<void> {
     setSentChanges(changes);
@@ -37,27 +42,24 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <DeviceActionSheet
       title={`Write ${formatCount(changes.length, 'change')} to ${deviceName}?`}
+      warning={getWarning(changes)}
       confirmLabel="Write"
       requiresPassword
-      disabledReason={sentChanges === null ? getSettingsWriteDisabledReason(state) : null}
+      isLoading={isReadingOldValues}
+      disabledReason={sentChanges === null && !isReadingOldValues ? getSettingsWriteDisabledReason(state) : null}
       onConfirm={writeChanges}
       onClose={onClose}
     >
-      {protectionChanges.length > 0 && (
-        <Banner
-          title="This switches a protection off"
-          message={`${formatNames(protectionChanges)} will no longer protect the motor.`}
-        />
-      )}
-      {linkChanges.length > 0 && (
-        <Banner
-          title="This can drop the link"
-          message={`After changing ${formatNames(linkChanges)}, you may have to move closer.`}
-        />
-      )}
       <CardGroup>
-        {changes.map((change) => (
-          <ChangeRow key={change.code} setting={change} oldValue={change.oldValue} newValue={change.newValue} />
+        {[...riskyChanges, ...otherChanges].map((change) => (
+          <ChangeRow
+            key={change.code}
+            setting={change}
+            oldValue={change.oldValue}
+            newValue={change.newValue}
+            note={describeRisk(change)}
+            noteColor="warning"
+          />
         ))}
       </CardGroup>
     </DeviceActionSheet>

@@ -8,10 +8,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { SessionManagerProvider } from '@/session/SessionManagerProvider';
-import { SheetHost } from '@/ui/SheetHost';
 import { FONT_FAMILIES, useTheme } from '@/ui/theme';
-import { ToastHost } from '@/ui/ToastHost';
+import { ToastProvider } from '@/ui/ToastProvider';
 
+import { DeviceSheetHost } from '../control/DeviceSheetHost';
 import { FailureScreen } from './FailureScreen';
 import { ScreenProviders } from './ScreenProviders';
 import { StorageContext } from './StorageContext';
@@ -52,18 +52,19 @@ function Startup(): ReactElement | null {
   }
   return (
     <StorageContext value={state.storage}>
-      <SessionManagerProvider>
-        <SheetHost>
-          {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              fullScreenGestureEnabled: false,
-              contentStyle: { backgroundColor: colors.background },
-            }}
-          />
-        </SheetHost>
-        <ToastHost />
+      <SessionManagerProvider passwordAttempts={state.storage.passwordAttempts}>
+        <ToastProvider>
+          <DeviceSheetHost>
+            {/* iOS 26 otherwise takes any swipe to the right as Back, including a pan of a chart. */}
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                fullScreenGestureEnabled: false,
+                contentStyle: { backgroundColor: colors.background },
+              }}
+            />
+          </DeviceSheetHost>
+        </ToastProvider>
       </SessionManagerProvider>
     </StorageContext>
   );

@@ -1,0 +1,82 @@
+import X from 'lucide-react-native/icons/x';
+import { use, useEffect, useId, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TONE_ICONS } from './Banner';
+import { Icon } from './Icon';
+import { MAX_HEADER_FONT_SCALE, Text } from './Text';
+import { createStyles, SIZES, SPACING, TONE_COLORS, type Tone } from './theme';
+import { hideToast } from './toast';
+import { ToastContext } from './ToastProvider';
+import { Touchable } from './Touchable';
+
+const TOAST_TONES: Record<string, Tone> = { success: 'success', error: 'danger', info: 'accent' };
+
+interface ToastSlotProps {
+  isInSheet?: boolean;
+  /** The safe-area inset below the toast, where nothing else follows it. */
+  bottomInset?: number;
+}
+
+/** Shows the current toast as a bar that takes its own height in the layout, so that it covers no control. */
+export function ToastSlot({ isInSheet = false, bottomInset = 0 }: ToastSlotProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const id = useId();
+  // The context is null on the screen that replaces the app after a failure.
+  const { toast, activeSlotId, setSlots } = use(ToastContext) ?? {};
+
+  useEffect(() => {
+    setSlots?.((slots) => [...slots, { id, isInSheet }]);
+    return () => setSlots?.((slots) => slots.filter((slot) => slot.id !== id));
+  }, [setSlots, id, isInSheet]);
+
+  const visibleToast = activeSlotId === id ? toast : null;
+  useEffect(() => {
+    // A sheet moves above the keyboard, but the bottom of a screen stays behind it.
+    if (visibleToast && !isInSheet) Keyboard.dismiss();
+  }, [visibleToast, isInSheet]);
+
+  if (!visibleToast) return null;
+  const tone = TOAST_TONES[visibleToast.type ?? 'info'] ?? 'accent';
+  const screenInsets = { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: bottomInset };
+  return (
+    <Touchable
+      role="alert"
+      accessibilityHint="Dismisses the message"
+      onPress={hideToast}
+      style={[styles.bar, !isInSheet && screenInsets]}
+    >
+      <View style={styles.content}>
+        <Icon icon={TONE_ICONS[tone]} color={TONE_COLORS[tone].solid} size={22} />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {visibleToast.text1}
+          </Text>
+          {visibleToast.text2 !== undefined && (
+            <Text variant="caption" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {visibleToast.text2}
+            </Text>
+          )}
+        </View>
+        <Icon icon={X} color="onHeaderSecondary" size={18} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.headerControl },
+  content: {
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  labels: { flex: 1 },
+}));
