@@ -13,7 +13,6 @@ import { getSettingParams } from './settingsState';
 
 function getWarning(changes: readonly SettingChange[]): string | undefined {
   const canDropLink = changes.some(({ definition }) => definition?.canDropLink);
-  const isReadingOldValues = !state.isSnapshotCurrent && state.readError === null;
   if (!changes.some(isSwitchingProtectionOff)) return canDropLink ? 'This can drop the link' : undefined;
   return canDropLink ? 'This switches a protection off and can drop the link' : 'This switches a protection off';
 }
@@ -33,6 +32,7 @@ export function ReviewSheet({ onClose }: { onClose: () => void }): ReactElement 
   const changes = sentChanges ?? getPendingChanges(getSettingParams(state));
   const riskyChanges = changes.filter((change) => describeRisk(change) !== undefined);
   const otherChanges = changes.filter((change) => describeRisk(change) === undefined);
+  const isReadingOldValues = !state.isSnapshotCurrent && state.readError === null;
 
   async function writeChanges(): Promise<void> {
     setSentChanges(changes);

@@ -34,6 +34,7 @@ export function describePendingProblem(state: SettingsState): string | null {
 export function getSettingsWriteDisabledReason(state: SettingsState): string | null {
   if (state.activeWrite !== null) return 'Waiting for the read-back';
   if (state.pendingValues.size === 0) return 'There are no changes to write';
+  if (state.readError !== null) return 'The device’s values could not be read';
   if (!state.isSnapshotCurrent) return 'Waiting for the device’s values';
   return describePendingProblem(state);
 }

@@ -89,7 +89,6 @@ export class DeviceSettings {
     if (disabledReason !== null) throw new DeviceError('not_sent', `the settings write is disabled: ${disabledReason}`);
 
     const changes = getPendingChanges(getSettingParams(state));
-    this.cancelRead();
     this.isSendingWrite = true;
     this.store.setState({
       isSnapshotCurrent: false,
@@ -124,7 +123,7 @@ export class DeviceSettings {
   }
 
   private async readSnapshot(signal: AbortSignal): Promise<void> {
-    if (this.store.getState().readError !== null) this.store.setState({ readError: null });
+    this.store.setState({ isSnapshotCurrent: false, readError: null });
     try {
       const settings = await this.session.client.readSettings({ signal });
       if (signal.aborted) return;

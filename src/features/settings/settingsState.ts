@@ -18,7 +18,7 @@ export interface ActiveWrite {
 export interface SettingsState {
   /** The latest complete read. The device may no longer hold its values for the codes of `activeWrite`. */
   snapshot: SettingsContent | null;
-  /** False until the first read, and from a link loss, backgrounding or a write until the next read. */
+  /** False from a link loss, backgrounding, a write or the start of a read, until a read completes. */
   isSnapshotCurrent: boolean;
   readError: DeviceError | null;
   /** Scaled values by code. None equals the value in `snapshot`. */
