@@ -3,15 +3,21 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/ServicesProvider';
+import type { PasswordAttemptStore } from '@/storage/passwordAttempts';
 
 import type { Session } from './session';
 import { SessionManager } from './sessionManager';
 
 const SessionManagerContext = createContext<SessionManager | null>(null);
 
-export function SessionManagerProvider({ children }: { children: ReactNode }): ReactElement {
+interface SessionManagerProviderProps {
+  passwordAttempts: PasswordAttemptStore;
+  children: ReactNode;
+}
+
+export function SessionManagerProvider({ passwordAttempts, children }: SessionManagerProviderProps): ReactElement {
   const { deviceLink } = useServices();
-  const [manager] = useState(() => new SessionManager(deviceLink));
+  const [manager] = useState(() => new SessionManager(deviceLink, passwordAttempts));
 
   useEffect(() => {
     // iOS reports `inactive` under Control Centre and system alerts, where the app still runs.

@@ -11,7 +11,7 @@ const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const countRequests = (device, command) => device.requests.filter((request) => request.command === command).length;
 
 function startConnecting(simulator, signal = new AbortController().signal) {
-  return captureOutcome(new SessionManager(simulator.link).connect(simulator.device.id, signal));
+  return captureOutcome(new SessionManager(simulator.link, new Map()).connect(simulator.device.id, signal));
 }
 
 describe('connecting', () => {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { LinkError } from '@/domain/linkError';
 import { DeviceClient } from '@/protocol/deviceClient';
 import type { DeviceLink } from '@/services/deviceLink';
+import type { PasswordAttemptStore } from '@/storage/passwordAttempts';
 
 import { openConnection } from './openConnection';
 import { PasswordLock } from './passwordLock';
@@ -15,7 +16,10 @@ export class SessionManager {
   private readonly passwordLocksBySerial = new Map<string, PasswordLock>();
   private isForeground = true;
 
-  constructor(private readonly link: DeviceLink) {}
+  constructor(
+    private readonly link: DeviceLink,
+    private readonly passwordAttempts: PasswordAttemptStore,
+  ) {}
 
   /** Replaces the active session. Rejects with a `LinkError` within 10 s of the answer to any permission prompt. */
   async connect(deviceId: string, signal: AbortSignal): Promise<Session> {
@@ -55,7 +59,7 @@ export class SessionManager {
   }
 
   private getPasswordLock(serial: string): PasswordLock {
-    const passwordLock = this.passwordLocksBySerial.get(serial) ?? new PasswordLock();
+    const passwordLock = this.passwordLocksBySerial.get(serial) ?? new PasswordLock(serial, this.passwordAttempts);
     this.passwordLocksBySerial.set(serial, passwordLock);
     return passwordLock;
   }

@@ -12,6 +12,14 @@ export const knownDevicesTable = sqliteTable('known_devices', {
   lastConnectedAt: integer('last_connected_at').notNull(),
 });
 
+export const passwordAttemptsTable = sqliteTable('password_attempts', {
+  serial: text('serial').primaryKey(),
+  /** The wrong passwords since the last lock or accepted password. */
+  failureCount: integer('failure_count').notNull(),
+  /** Epoch milliseconds at which the lock ends. */
+  lockedUntil: integer('locked_until'),
+});
+
 export const savedFilesTable = sqliteTable('saved_files', {
   id: text('id').primaryKey(),
   name: text('name').notNull(),

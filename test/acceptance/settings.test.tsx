@@ -66,8 +66,13 @@ async function submitPassword(password: string) {
   await advanceTime(2 * READ_TIME_MS);
 }
 
-async function writeChanges() {
+async function openReview() {
   await pressButton('Write to device');
+  await advanceTime(READ_TIME_MS);
+}
+
+async function writeChanges() {
+  await openReview();
   await submitPassword(DEFAULT_PASSWORD);
 }
 
@@ -196,7 +201,7 @@ describe('writing', () => {
   test('acceptance check 7: three wrong passwords show "Wrong password" and lock for 30 s', async () => {
     await renderGroup('Current');
     await editNumber('Rated current', '14.5');
-    await pressButton('Write to device');
+    await openReview();
 
     for (const password of ['1111', '2222', '3333']) await submitPassword(password);
     await typeText('Device password', DEFAULT_PASSWORD);
@@ -226,10 +231,59 @@ describe('writing', () => {
     await editNumber('Rated current', '14.5');
     device.setSetting('ratedCurrent', 160);
 
-    await pressButton('Write to device');
-    await advanceTime(READ_TIME_MS);
+    await openReview();
 
     expect(screen.getByLabelText('Rated current: 16.0 A to 14.5 A')).toBeOnTheScreen();
+  });
+
+  test('writes nothing before the review has read the old values again', async () => {
+    const { device } = await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+    device.setSetting('ratedCurrent', 160);
+    await pressButton('Write to device');
+
+    await submitPassword(DEFAULT_PASSWORD);
+
+    expect(device.getSetting('ratedCurrent')).toBe(160);
+  });
+
+  test('disables Write, and says why, when the review cannot read the old values', async () => {
+    const { device } = await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+    device.refuseNextRequest('readRecords', 'not_in_this_state');
+
+    await openReview();
+    await typeText('Device password', DEFAULT_PASSWORD);
+
+    expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+    expect(screen.getByText('The device’s values could not be read')).toBeOnTheScreen();
+  });
+
+  test('keeps the password lock after a restart of the app', async () => {
+    const { database, unmount } = await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+    await openReview();
+    for (const password of ['1111', '2222', '3333']) await submitPassword(password);
+    unmount();
+
+    await renderGroup('Current', { database });
+    await editNumber('Rated current', '14.5');
+    await openReview();
+    await typeText('Device password', DEFAULT_PASSWORD);
+
+    expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+    expect(screen.getByText(/^Wrong password\. Try again in 2\d s\.$/)).toBeOnTheScreen();
+  });
+
+  test('reports a wrong password when the count of attempts cannot be stored', async () => {
+    const { database } = await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+    await openReview();
+    database.run('PRAGMA query_only = ON');
+
+    await submitPassword('1111');
+
+    expect(screen.getByText('Wrong password. 2 tries left.')).toBeOnTheScreen();
   });
 
   test('reviews a revert without asking for the password again', async () => {

@@ -18,7 +18,7 @@ export async function advanceUntilSettled<Result>(promise: Promise<Result>): Pro
 /** Connects a session to a new simulator, with no screens, and waits for the first status. */
 export async function connectSession(options: SimulatorOptions = {}) {
   const simulator = createSimulator({ devices: [{}], ...options });
-  const manager = new SessionManager(simulator.link);
+  const manager = new SessionManager(simulator.link, new Map());
   const session = await advanceUntilSettled(manager.connect(simulator.device.id, new AbortController().signal));
   await jest.advanceTimersByTimeAsync(300);
   return { ...simulator, manager, session, getState: session.store.getState };

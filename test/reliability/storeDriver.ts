@@ -20,7 +20,7 @@ export async function createStoreDriver(options: SimulatorOptions, database: Dat
   const simulator = createSimulator(options);
   const fileStorage = new MemoryFileStorage();
   const savedFiles = await openSavedFiles(database, fileStorage);
-  const manager = new SessionManager(simulator.link);
+  const manager = new SessionManager(simulator.link, new Map());
   let connection = new AbortController();
   let stores: SessionStores | null = null;
 

@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
 
 import type { KnownDevices } from '@/storage/knownDevices';
+import type { PasswordAttemptStore } from '@/storage/passwordAttempts';
 import type { SavedFiles } from '@/storage/savedFiles';
 
 export interface Storage {
   knownDevices: KnownDevices;
+  passwordAttempts: PasswordAttemptStore;
   savedFiles: SavedFiles;
 }
 

@@ -3,7 +3,9 @@ import { useEffect, useState } from 'react';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/ServicesProvider';
 import { createKnownDevices } from '@/storage/knownDevices';
+import { createPasswordAttemptStore } from '@/storage/passwordAttempts';
 import { openSavedFiles } from '@/storage/savedFiles';
+import { showError } from '@/ui/toast';
 
 import type { Storage } from './StorageContext';
 
@@ -16,7 +18,10 @@ async function openStorage({ openDatabase, fileStorage }: Services): Promise<Sto
   try {
     const database = await openDatabase();
     const savedFiles = await openSavedFiles(database, fileStorage);
-    return { status: 'open', storage: { knownDevices: createKnownDevices(database), savedFiles } };
+    const passwordAttempts = createPasswordAttemptStore(database, () =>
+      showError('Password attempt not recorded', 'The phone’s storage may be full.'),
+    );
+    return { status: 'open', storage: { knownDevices: createKnownDevices(database), passwordAttempts, savedFiles } };
   } catch (error) {
     return { status: 'failed', error, isRetrying: false };
   }
