@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { openMemoryDatabase } from '../../dev/storage/memoryDatabase';
 import { advanceTime, pressButton, renderApp, renderConnectedApp } from '../helpers/renderApp';
@@ -45,11 +44,17 @@ test('an unknown link leads back to the device list', async () => {
   expect(getScanButton()).toBeOnTheScreen();
 });
 
-test('a link to Connecting does not replace the open session', async () => {
-  const { simulator, device } = await renderConnectedApp();
+test.each(['/', '/connecting?deviceId=simulated-heater', '/device/control', '/no-such-route'])(
+  'a link to %s leaves the open device and its Stop on screen',
+  async (path) => {
+    const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+    const { getPathname } = await renderConnectedApp();
+    const [, handleUrl] = addEventListener.mock.lastCall;
 
-  act(() => router.navigate('/connecting?deviceId=simulated-heater'));
-  await advanceTime(2000);
+    await act(() => handleUrl({ url: `deviceservicetool://${path}` }));
+    await advanceTime(2000);
 
-  expect(simulator.link.connectedDevice).toBe(device);
-});
+    expect(getPathname()).toBe('/device/readings');
+    expect(screen.getByRole('button', { name: 'Stop Well 3 pump' })).toBeEnabled();
+  },
+);

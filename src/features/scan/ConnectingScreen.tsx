@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import BluetoothConnected from 'lucide-react-native/icons/bluetooth-connected';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useActiveSession } from '@/session/SessionManagerProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
@@ -35,8 +34,6 @@ function ConnectionProgress({ deviceId, name }: { deviceId: string; name: string
 
 export function ConnectingScreen(): ReactElement {
   const { deviceId, name = UNNAMED_DEVICE_LABEL } = useLocalSearchParams<{ deviceId?: string; name?: string }>();
-  // A deep link can open this route. It must not replace an open session, which may have a start pending.
-  const [sessionAtMount] = useState(useActiveSession());
-  if (sessionAtMount !== null || deviceId === undefined) return <NotFoundScreen />;
+  if (deviceId === undefined) return <NotFoundScreen />;
   return <ConnectionProgress deviceId={deviceId} name={name} />;
 }
