@@ -77,6 +77,7 @@ export class SimulatedLink implements DeviceLink {
     this.stopScan();
     const scan = { listeners, timer: setTimeout(() => reportAdvertisements(), FIRST_ADVERTISEMENT_DELAY_MS) };
     this.activeScan = scan;
+    listeners.onStart?.();
 
     const reportAdvertisements = (): void => {
       const { adapter } = this;

@@ -14,6 +14,8 @@ export interface Advertisement {
 }
 
 export interface ScanListeners {
+  /** Reports that the radio is scanning. Android's limit on scan starts can delay that by up to 31 s. */
+  onStart?: () => void;
   onAdvertisement: (advertisement: Advertisement) => void;
   /** Ends the scan. */
   onError: (error: LinkError) => void;

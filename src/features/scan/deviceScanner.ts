@@ -65,11 +65,9 @@ export class DeviceScanner {
   private startLinkScan(): void {
     this.store.setState({ phase: 'scanning' });
     this.publishTimer = setInterval(() => this.publishDevices(), PUBLISH_INTERVAL_MS);
-    this.timers = [
-      setTimeout(() => this.stopIfEmpty(), NO_DEVICES_TIMEOUT_MS),
-      setTimeout(() => this.stop(), MAX_SCAN_DURATION_MS),
-    ];
+    this.timers = [setTimeout(() => this.stop(), MAX_SCAN_DURATION_MS)];
     this.stopLinkScan = this.link.scan({
+      onStart: () => this.timers.push(setTimeout(() => this.stopIfEmpty(), NO_DEVICES_TIMEOUT_MS)),
       onAdvertisement: (advertisement) => this.addAdvertisement(advertisement),
       onError: ({ code }) => this.fail(code),
     });

@@ -40,6 +40,7 @@ export class Scanner {
   startScan(listeners: ScanListeners): Unsubscribe {
     const ownListeners = { ...listeners };
     this.listeners = ownListeners;
+    if (this.isNativeScanRunning) ownListeners.onStart?.();
     this.updateNativeScan();
     return () => {
       if (this.listeners !== ownListeners) return;
@@ -104,6 +105,7 @@ export class Scanner {
 
     this.isNativeScanRunning = true;
     this.startLimiter.recordStart();
+    this.listeners?.onStart?.();
     await manager.startDeviceScan(SERVICE_UUIDS, SCAN_OPTIONS, (error, device) => {
       if (error !== null) this.failScan(error);
       else if (device !== null) this.reportAdvertisement(device);

@@ -1,3 +1,4 @@
+import { DeviceScanner } from '@/features/scan/deviceScanner';
 import type { DeviceLink } from '@/services/deviceLink';
 
 import { advanceTime, connectToDevice, startConnect, startScan } from '../linkTestHelpers';
@@ -158,6 +159,37 @@ describe('scan start limit', () => {
 
     expect(scan.errorCodes).toEqual([]);
     expect(scan.advertisements).not.toHaveLength(0);
+  });
+
+  describe('with a delayed sixth start', () => {
+    async function startDelayedScan() {
+      const fixture = createBleFixture();
+      await runShortScans(fixture.link, 5);
+      await connectToDevice(fixture);
+      await fixture.link.disconnect();
+      const scanner = new DeviceScanner(fixture.link);
+      await scanner.start();
+      return { ...fixture, getScanState: scanner.store.getState };
+    }
+
+    testOnAndroid('finds the device instead of reporting none', async () => {
+      const { getScanState } = await startDelayedScan();
+
+      await advanceTime(30_000);
+
+      expect(getScanState()).toMatchObject({ phase: 'scanning', devices: [expect.anything()] });
+    });
+
+    testOnAndroid('reports no devices 15 s after the native scan starts', async () => {
+      const { peripheral, getScanState } = await startDelayedScan();
+      peripheral.isPowered = false;
+
+      await advanceTime(42_000);
+      expect(getScanState().phase).toBe('scanning');
+      await advanceTime(2000);
+
+      expect(getScanState().phase).toBe('no_devices');
+    });
   });
 
   testOnAndroid("leaves a start for the user's scan after three reconnects", async () => {
