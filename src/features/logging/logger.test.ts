@@ -255,3 +255,30 @@ describe('a download', () => {
     expect(getSavedFileIds(getLoggerState())).toBeNull();
   });
 });
+
+describe.each([
+  ['in the background', ({ manager }) => manager.setForeground(false)],
+  ['after the reconnects have failed', ({ adapter }) => adapter.setState('off')],
+])('%s', (_, suspendSession) => {
+  async function watchSuspendedSession() {
+    const fixture = await watchLogger();
+    suspendSession(fixture);
+    await jest.advanceTimersByTimeAsync(10_000);
+    return fixture;
+  }
+
+  test('sends no request', async () => {
+    const { device } = await watchSuspendedSession();
+    const requestCount = device.requests.length;
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(device.requests).toHaveLength(requestCount);
+  });
+
+  test('runs no timer', async () => {
+    await watchSuspendedSession();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});

@@ -8,6 +8,7 @@ import type { IndexRange, TransferOptions } from '@/domain/transfer';
 import type { Unsubscribe } from '@/services/deviceLink';
 import type { Session } from '@/session/session';
 import { isActive } from '@/session/sessionState';
+import { setActiveInterval } from '@/session/setActiveInterval';
 
 import { readTableRange } from '../transfer/readTableRange';
 import type { Transfer } from '../transfer/transfer';
@@ -40,14 +41,14 @@ export class Logger {
   watch(): Unsubscribe {
     this.markStale();
     void this.refresh();
-    const timer = setInterval(() => void this.refresh(), REFRESH_INTERVAL_MS);
+    const stopInterval = setActiveInterval(this.session, () => void this.refresh(), REFRESH_INTERVAL_MS);
     const unsubscribe = this.session.store.subscribe((state, previousState) => {
       if (isActive(state) === isActive(previousState)) return;
       this.markStale();
       void this.refresh();
     });
     return () => {
-      clearInterval(timer);
+      stopInterval();
       unsubscribe();
       this.markStale();
     };

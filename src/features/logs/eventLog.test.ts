@@ -199,3 +199,44 @@ test('equals the device’s table under loss, corruption, disconnects, Cancel an
     { numRuns: 40 },
   );
 });
+
+describe.each([
+  ['in the background', ({ manager }) => manager.setForeground(false)],
+  ['after the reconnects have failed', ({ adapter }) => adapter.setState('off')],
+])('%s', (_, suspendSession) => {
+  async function watchSuspendedSession() {
+    const fixture = await loadEventLog();
+    fixture.eventLog.watch();
+    suspendSession(fixture);
+    await jest.advanceTimersByTimeAsync(10_000);
+    return fixture;
+  }
+
+  test('sends no request', async () => {
+    const { device } = await watchSuspendedSession();
+    const requestCount = device.requests.length;
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(device.requests).toHaveLength(requestCount);
+  });
+
+  test('runs no timer', async () => {
+    await watchSuspendedSession();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+test('follows new events again after a return from the background', async () => {
+  const { eventLog, manager, device, getLogState } = await loadEventLog();
+  eventLog.watch();
+  manager.setForeground(false);
+  manager.setForeground(true);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  addSettingEvents(device, 1);
+  await jest.advanceTimersByTimeAsync(4000);
+
+  expect(getIndexes(getLogState().events)).toEqual(getDeviceIndexes(device));
+});

@@ -5,6 +5,7 @@ import type { LogEvent } from '@/domain/logEvent';
 import type { IndexRange, TransferOptions, TransferProgress } from '@/domain/transfer';
 import type { Unsubscribe } from '@/services/deviceLink';
 import type { Session } from '@/session/session';
+import { setActiveInterval } from '@/session/setActiveInterval';
 
 import { readTableRange } from '../transfer/readTableRange';
 import type { Transfer } from '../transfer/transfer';
@@ -65,15 +66,16 @@ export class EventLog {
   /** Loads the log and follows new events, until the returned function is called. A running download continues. */
   watch(): Unsubscribe {
     void this.refresh();
-    const timer = setInterval(() => {
+    const refreshUnlessDownloading = (): void => {
       // Each page of a download reveals new events, with no extra request.
       if (!this.transfer.isRunning) void this.refresh();
-    }, REFRESH_INTERVAL_MS);
+    };
+    const stopInterval = setActiveInterval(this.session, refreshUnlessDownloading, REFRESH_INTERVAL_MS);
     const unsubscribe = this.session.store.subscribe(({ status }, previousState) => {
       if (status !== null && status.deviceState !== previousState.status?.deviceState) void this.refresh();
     });
     return () => {
-      clearInterval(timer);
+      stopInterval();
       unsubscribe();
     };
   }
