@@ -37,14 +37,15 @@ async function readSavedRecordings({ fileStorage }) {
   return parsedFiles.map(({ content }) => content.recording);
 }
 
-/** Makes the stored times go back by a day from `firstIndex` on. */
-function stepLoggerClockBack(firstIndex) {
+/** Makes the stored times go back by a day at each of `stepIndexes`. */
+function stepLoggerClockBack(stepIndexes) {
   const { get: getTable } = Object.getOwnPropertyDescriptor(DataLogger.prototype, 'table');
   jest.spyOn(DataLogger.prototype, 'table', 'get').mockImplementation(function () {
     const table = getTable.call(this);
     const getRecord = (index) => {
       const { atS, values } = table.getRecord(index);
-      return { atS: index < firstIndex ? atS : atS - 86_400, values };
+      const stepCount = stepIndexes.filter((stepIndex) => stepIndex <= index).length;
+      return { atS: atS - stepCount * 86_400, values };
     };
     return { ...table, getRecord };
   });
@@ -134,8 +135,37 @@ test('keeps a download for another try when the save fails', async () => {
   expect((await readSavedRecordings(app))[0].timesS).toHaveLength(RECORD_COUNT);
 });
 
+async function readSavedTimesS(app) {
+  const recordings = await readSavedRecordings(app);
+  return recordings.flatMap(({ timeOrigin, timesS }) => [...timesS].map((timeS) => timeOrigin.epochMs / 1000 + timeS));
+}
+
+describe('a recording whose clock went back 19 times', () => {
+  beforeEach(() => stepLoggerClockBack(Array.from({ length: 19 }, (_, index) => 5 * (index + 1))));
+  afterEach(() => jest.spyOn(DataLogger.prototype, 'table', 'get').mockRestore());
+
+  test('states the number of files before it saves any', async () => {
+    const { fileStorage } = await openLogging();
+
+    await pressButton('Download recording');
+
+    await waitUntil(() => screen.getByText(/clock went back.* Saving makes 20\sfiles/));
+    expect(fileStorage.files.size).toBe(0);
+  });
+
+  test('is saved with the stored time of every record on Save', async () => {
+    const app = await openLogging();
+    await pressButton('Download recording');
+    await waitUntil(() => screen.getByText('Downloaded, but not saved'));
+
+    await pressButton('Save');
+
+    expect(await readSavedTimesS(app)).toEqual(app.device.getLoggerRecords().map(({ atS }) => atS));
+  });
+});
+
 describe('a recording whose clock went back', () => {
-  beforeEach(() => stepLoggerClockBack(10));
+  beforeEach(() => stepLoggerClockBack([10]));
   afterEach(() => jest.spyOn(DataLogger.prototype, 'table', 'get').mockRestore());
 
   test('is saved with the stored time of every record', async () => {
@@ -143,10 +173,7 @@ describe('a recording whose clock went back', () => {
 
     await pressButton('Download recording');
 
-    const savedTimesS = (await readSavedRecordings(app)).flatMap(({ timeOrigin, timesS }) =>
-      [...timesS].map((timeS) => timeOrigin.epochMs / 1000 + timeS),
-    );
-    expect(savedTimesS).toEqual(app.device.getLoggerRecords().map(({ atS }) => atS));
+    expect(await readSavedTimesS(app)).toEqual(app.device.getLoggerRecords().map(({ atS }) => atS));
   });
 
   test('saves no file twice after a failure between its files', async () => {

@@ -2,16 +2,19 @@ import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useSessionState } from '@/session/SessionContext';
 import { Banner } from '@/ui/Banner';
 import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
-import { Card, CardGroup } from '@/ui/Card';
+import { CardGroup } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { formatCount, formatNumber } from '@/ui/formatNumber';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
+import { SPACING } from '@/ui/theme';
+import { Text } from '@/ui/Text';
 
 import { useFileList } from '../files/useFileList';
 import { useTransferStatus } from '../transfer/useTransfer';
@@ -25,14 +28,14 @@ interface StoredRecordingCardProps extends Pick<RecordingDownload, 'downloadAndS
 
 function UnsavedDownloadCard({
   logger,
-  download: { range, recordCount, isPartial },
+  download: { range, recordCount, isPartial, recordings },
   downloadAndSave,
   isSaving,
 }: StoredRecordingCardProps & { download: LoggerDownload }): ReactElement {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const totalText = formatCount(range.endIndex - range.firstIndex, 'record');
   return (
-    <Card>
+    <View style={styles.unsavedDownload}>
       {isPartial ? (
         <Banner
           title="Erased during the download"
@@ -44,6 +47,12 @@ function UnsavedDownloadCard({
           title={isSaving ? 'Saving the recording' : 'Downloaded, but not saved'}
           message={`The phone holds ${formatCount(recordCount, 'record')} until you leave the device.`}
         />
+      )}
+      {recordings.length > 1 && (
+        <Text color="textSecondary">
+          The device’s clock went back during the recording. Saving makes {formatCount(recordings.length, 'file')}, so
+          that every record keeps its time.
+        </Text>
       )}
       <ButtonRow>
         <Button
@@ -71,7 +80,7 @@ function UnsavedDownloadCard({
           onCancel={() => setIsDiscarding(false)}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
@@ -130,3 +139,5 @@ export function StoredRecordingCard(props: StoredRecordingCardProps): ReactEleme
     </CardGroup>
   );
 }
+
+const styles = StyleSheet.create({ unsavedDownload: { gap: SPACING.sm } });

@@ -9,6 +9,9 @@ import { useTransferStatus } from '../transfer/useTransfer';
 import type { Logger } from './logger';
 import { getSavedFileIds, type LoggerDownload } from './loggerState';
 
+/** A download that makes more files stays unsaved until the user has seen their number and taps Save. */
+const MAX_UNCONFIRMED_FILE_COUNT = 5;
+
 export interface RecordingDownload {
   /** Downloads the recording and saves it. An earlier download that is still unsaved is saved instead. */
   downloadAndSave: () => void;
@@ -50,7 +53,8 @@ export function useRecordingDownload(logger: Logger): RecordingDownload {
   async function downloadAndSave(): Promise<void> {
     if (unsavedDownload !== null) return saveDownload(unsavedDownload);
     const download = await logger.downloadRecording();
-    if (download !== null && !download.isPartial) await saveDownload(download);
+    if (download === null || download.isPartial || download.recordings.length > MAX_UNCONFIRMED_FILE_COUNT) return;
+    await saveDownload(download);
   }
 
   return { downloadAndSave: () => void downloadAndSave(), isSaving, isRecordingSaved };
