@@ -30,7 +30,7 @@ const PANE_NAMES: Record<Exclude<ChannelGroup, 'other'>, string> = {
 };
 
 /** A larger scale leaves no room for the traces. */
-const MAX_CHART_FONT_SCALE = 1.3;
+export const MAX_CHART_FONT_SCALE = 1.3;
 
 function createPaneTitle({ group }: ChartSeries, members: readonly ChartSeries[]): string {
   const name = group === 'other' ? members.map((member) => member.name).join(' · ') : PANE_NAMES[group];

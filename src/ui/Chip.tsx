@@ -13,7 +13,6 @@ const CHIP_COLORS = {
   unselected: { background: 'surfaceMuted', foreground: 'textSecondary' },
   radio: { background: 'text', foreground: 'background' },
   checkbox: { background: 'accentTint', foreground: 'accent' },
-  compact: { background: 'accent', foreground: 'onAccent' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 interface ChipProps {
@@ -23,7 +22,7 @@ interface ChipProps {
   /** `radio` for a filter with one choice; `checkbox` for an independent toggle, which shows a tick. */
   role?: ChipRole;
   isDisabled?: boolean;
-  /** For a row that must fit a narrow window. A solid fill replaces the tick, and the text scales less. */
+  /** For a row that must fit a narrow window. An outline replaces the tick, and the text scales less. */
   isCompact?: boolean;
 }
 
@@ -36,16 +35,17 @@ export function Chip({
   isCompact = false,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const selectedAppearance = isCompact ? 'compact' : role;
-  const { background, foreground } = CHIP_COLORS[isSelected ? selectedAppearance : 'unselected'];
-  const showsTick = isSelected && selectedAppearance === 'checkbox';
+  const { background, foreground } = CHIP_COLORS[isSelected ? role : 'unselected'];
+  const showsTick = role === 'checkbox' && isSelected && !isCompact;
+  const fill = { backgroundColor: colors[background], borderColor: colors[isSelected ? foreground : background] };
   return (
     <Touchable role={role} aria-label={label} aria-checked={isSelected} disabled={isDisabled} onPress={() => onPress()}>
       <View
         style={[
           styles.chip,
-          (showsTick || isCompact) && styles.narrowChip,
-          { backgroundColor: colors[background] },
+          showsTick && styles.tickedChip,
+          isCompact && styles.compactChip,
+          fill,
           isDisabled && styles.disabled,
         ]}
       >
@@ -87,7 +87,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
   },
-  narrowChip: { paddingHorizontal: 10 },
+  tickedChip: { paddingHorizontal: 10 },
+  compactChip: { paddingHorizontal: 9, borderWidth: 1.5 },
   disabled: { opacity: OPACITY.disabled },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   rowContent: { gap: 6, paddingHorizontal: SPACING.lg },

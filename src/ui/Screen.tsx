@@ -23,8 +23,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** True by default, with margins and a gap between children. False gives the children the bare area. */
   isScrollable?: boolean;
-  /** Lifts the limit on the content width, for a chart in landscape. */
-  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -34,18 +32,11 @@ function ScreenToastSlot({ bottomInset }: { bottomInset: number }): ReactElement
 }
 
 /** Handles the background, the safe areas, the keyboard, toasts and the content width on tablets. */
-export function Screen({
-  header,
-  footer,
-  isScrollable = true,
-  isFullWidth = false,
-  children,
-}: ScreenProps): ReactElement {
+export function Screen({ header, footer, isScrollable = true, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bodyInsets = { ...sideInsets, paddingBottom: footer ? 0 : insets.bottom };
-  const widthStyle = !isFullWidth && styles.limitedWidth;
   return (
     <View style={styles.screen}>
       {header}
@@ -57,19 +48,19 @@ export function Screen({
           style={styles.fill}
           contentContainerStyle={[styles.grow, bodyInsets]}
         >
-          <View style={[styles.grow, styles.scrollContent, widthStyle]}>{children}</View>
+          <View style={[styles.grow, styles.scrollContent, styles.limitedWidth]}>{children}</View>
         </KeyboardAwareScrollView>
       ) : (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
           <View style={[styles.fill, bodyInsets]}>
-            <View style={[styles.fill, widthStyle]}>{children}</View>
+            <View style={[styles.fill, styles.limitedWidth]}>{children}</View>
           </View>
         </KeyboardAvoidingView>
       )}
       <ScreenToastSlot bottomInset={bodyInsets.paddingBottom} />
       {footer ? (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
-          <View style={[styles.footerContent, widthStyle]}>{footer}</View>
+          <View style={[styles.footerContent, styles.limitedWidth]}>{footer}</View>
         </View>
       ) : null}
     </View>

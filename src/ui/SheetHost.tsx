@@ -36,11 +36,20 @@ export function SheetHost({ topBar, children }: SheetHostProps): ReactElement {
   );
 }
 
+function useSheetStack(): SheetStack {
+  const stack = use(SheetStackContext);
+  if (stack === null) throw new Error('the sheet stack was read outside SheetHost');
+  return stack;
+}
+
+/** Returns the number of sheets that `useIsSheetCovered` has registered. */
+export function useOpenSheetCount(): number {
+  return useSheetStack().sheetIds.length;
+}
+
 /** Registers a sheet while it is mounted. Returns true while a later sheet covers it. */
 export function useIsSheetCovered(): boolean {
-  const stack = use(SheetStackContext);
-  if (stack === null) throw new Error('Sheet was rendered outside SheetHost');
-  const { sheetIds, setSheetIds } = stack;
+  const { sheetIds, setSheetIds } = useSheetStack();
   const sheetId = useId();
 
   useEffect(() => {

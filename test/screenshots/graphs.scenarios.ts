@@ -84,7 +84,7 @@ test('graphs: a trip', async ({ page }) => {
   await pressButton(page, 'Show fault');
   await captureState(page, 'graphs-trip-fault');
   await getButton(page, /What to check$/).click();
-  await captureState(page, 'graphs-what-to-check');
+  await captureState(page, 'graphs-what-to-check', ['phone', 'small', 'large-text', 'tablet', 'landscape']);
   await pressButton(page, 'Close');
 
   await page.setViewportSize({ width: 844, height: 390 });
@@ -159,7 +159,11 @@ test('graphs: live', async ({ page }) => {
   await page.getByText('No live values').waitFor();
   await captureFrozenState(page, 'graphs-live-failed');
 
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
   await pressButton(page, 'Retry');
+  await captureState(page, 'graphs-live-waiting');
+  await page.clock.resume();
+
   await waitForChart(page);
   await page.clock.runFor(8000);
   await runOnSimulator(page, ({ device }) => device.executeControl('start'));
@@ -199,6 +203,9 @@ test('graphs: the file viewer', async ({ page }) => {
   await pressButton(page, 'Trial run');
   await waitForChart(page);
   await captureState(page, 'graphs-viewer');
+  await page.getByRole('checkbox', { name: 'Powers' }).click();
+  await captureState(page, 'graphs-three-panes');
+  await page.getByRole('checkbox', { name: 'Powers' }).click();
   await pressButton(page, 'Choose channels');
   await captureState(page, 'graphs-channels');
   await pressButton(page, 'Done');

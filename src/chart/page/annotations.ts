@@ -3,7 +3,8 @@ import { createLine, createText, type ChartElement } from './elements';
 import { clampToRange, convertTimeToX, convertValueToY, isWithinRange } from './scale';
 import { MARGIN_PX, type Scene, type ScenePane } from './scene';
 
-const TITLE_GAP_PX = 6;
+/** Keeps a title clear of a tick label at the top edge of its pane. */
+const TITLE_GAP_PX = 9;
 
 /** The room for the marker's label, at a font scale of 1. */
 const MARKER_LABEL_WIDTH_PX = 44;

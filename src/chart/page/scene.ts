@@ -35,8 +35,8 @@ export const MARGIN_PX = 16;
 export const LABEL_GAP_PX = 8;
 
 // These three are multiplied by the font scale.
-const TITLE_HEIGHT_PX = 26;
-const TIME_AXIS_HEIGHT_PX = 30;
+const TITLE_HEIGHT_PX = 28;
+const TIME_AXIS_HEIGHT_PX = 26;
 export const DIGIT_WIDTH_PX = 7.5;
 
 /** The share of the height that the first pane gets, relative to each other pane. */

@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   addGroup,
@@ -16,7 +16,7 @@ import {
 } from '@/chart/channelSelection';
 import { Button } from '@/ui/Button';
 import { CardGroup } from '@/ui/Card';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
@@ -32,6 +32,9 @@ const GROUP_LABELS: Record<ChannelGroup, string> = {
   other: 'Other',
 };
 
+/** The window width, at a font scale of 1, that holds three chips with ticks and the button in one row. */
+const MIN_WIDTH_WITH_TICKS = 384;
+
 interface ChannelPickerProps {
   channels: readonly ChartChannel[];
   selectedIndexes: readonly number[];
@@ -45,9 +48,10 @@ function listGroups(channels: readonly ChartChannel[]): { group: ChannelGroup; m
   })).filter(({ members }) => members.length > 0);
 }
 
-/** A chip for each group of channels, and a sheet that lists every channel. The chips scroll unless `isWrapping`. */
-export function ChannelPicker({ isWrapping, ...props }: ChannelPickerProps & { isWrapping: boolean }): ReactElement {
+/** A chip for each group of channels, and a sheet that lists every channel. */
+export function ChannelPicker(props: ChannelPickerProps): ReactElement {
   const { channels, selectedIndexes, onChange } = props;
+  const { width, fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selected = getSelectedChannels(channels, selectedIndexes);
 
@@ -70,21 +74,18 @@ export function ChannelPicker({ isWrapping, ...props }: ChannelPickerProps & { i
         role="checkbox"
         label={GROUP_LABELS[group]}
         isSelected={isShown}
+        isCompact={width / fontScale < MIN_WIDTH_WITH_TICKS}
         onPress={() => (isShown ? hideGroup(group) : showGroup(group))}
       />
     );
   });
 
   return (
-    <View style={[styles.picker, isWrapping && styles.wrappingPicker]}>
-      {isWrapping ? (
-        chips
-      ) : (
-        <View style={styles.chips}>
-          <ChipRow>{chips}</ChipRow>
-        </View>
-      )}
-      <IconButton icon={ListChecks} label="Choose channels" onPress={() => setIsSheetOpen(true)} />
+    <View style={styles.picker}>
+      {chips}
+      <View style={styles.sheetButton}>
+        <IconButton icon={ListChecks} label="Choose channels" onPress={() => setIsSheetOpen(true)} />
+      </View>
       {isSheetOpen && <ChannelSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
@@ -108,6 +109,7 @@ function ChannelSheet({
         role="checkbox"
         aria-checked={isSelected}
         title={channel.name}
+        titleColor={channel.role.phase ? `phase${channel.role.phase}` : 'text'}
         subtitle={isDisabled ? 'Hide another channel first' : undefined}
         isDisabled={isDisabled}
         leading={
@@ -137,8 +139,7 @@ function ChannelSheet({
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-  wrappingPicker: { flexWrap: 'wrap', columnGap: 6 },
-  // `ChipRow` extends over 16 of padding on each side, and ends where the button starts.
-  chips: { flex: 1, paddingRight: SPACING.lg },
+  // The margin aligns the button's icon, not its touch target, with the screen margin.
+  picker: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, marginRight: -SPACING.md },
+  sheetButton: { marginLeft: 'auto' },
 });

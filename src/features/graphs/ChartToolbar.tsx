@@ -92,12 +92,20 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
   const buttonCount = onEnterFullScreen ? 3 : 2;
   const isStacked = width - buttonCount * SIZES.touchTarget < MIN_TITLE_WIDTH * fontScale;
+  const caption = heading.caption !== null && (
+    <Text variant="caption" color="textSecondary" isTabular>
+      {heading.caption}
+    </Text>
+  );
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={isStacked ? styles.stack : styles.row}>
-        <Text variant="bodyStrong" isTabular style={!isStacked && styles.title}>
-          {heading.title}
-        </Text>
+        <View style={!isStacked && styles.title}>
+          <Text variant="bodyStrong" isTabular>
+            {heading.title}
+          </Text>
+          {!hasSecondCursor && caption}
+        </View>
         <View style={[styles.row, !isStacked && styles.trailingButtons]}>
           <ToolButton
             {...ZOOM_BUTTONS[zoomAction.kind]}
@@ -115,11 +123,8 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
           {onEnterFullScreen && <ToolButton icon={Maximize2} label="Full screen" onPress={onEnterFullScreen} />}
         </View>
       </View>
-      {heading.caption !== null && (
-        <Text variant="caption" color="textSecondary" isTabular>
-          {heading.caption}
-        </Text>
-      )}
+      {/* The times of two cursors need the full width. */}
+      {hasSecondCursor && caption}
     </View>
   );
 }
@@ -127,7 +132,7 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   stack: { flexDirection: 'column-reverse' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   // Aligns the last pill, not its touch target, with the card's padding.
   trailingButtons: { marginRight: -SPACING.sm },
   target: { alignItems: 'center', paddingHorizontal: SPACING.xs },

@@ -1,10 +1,11 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@/ui/Screen';
 import { useIsSheetCovered } from '@/ui/SheetHost';
 import { createStyles, SPACING } from '@/ui/theme';
+import { ToastSlot } from '@/ui/ToastSlot';
 
 const PANEL_WIDTH = 264;
 
@@ -28,6 +29,8 @@ export function FullScreenLayout(props: FullScreenLayoutProps): ReactElement {
 function FullScreenOverlay({ header, chart, panel, onExit }: FullScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bodyInsets = { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom };
   const isCovered = useIsSheetCovered();
   const isLandscape = width > height;
 
@@ -45,25 +48,26 @@ function FullScreenOverlay({ header, chart, panel, onExit }: FullScreenLayoutPro
       aria-modal={!isCovered}
       aria-hidden={isCovered}
       onAccessibilityEscape={onExit}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
     >
-      <Screen header={header} isScrollable={false} isFullWidth>
-        <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-          <View style={styles.chart}>{chart}</View>
-          <ScrollView
-            style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-            contentContainerStyle={styles.panelContent}
-          >
-            {panel}
-          </ScrollView>
-        </View>
-      </Screen>
+      {header}
+      <View style={[styles.body, bodyInsets, isLandscape && styles.landscapeBody]}>
+        <View style={styles.chart}>{chart}</View>
+        <ScrollView
+          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+          contentContainerStyle={styles.panelContent}
+        >
+          {panel}
+        </ScrollView>
+      </View>
+      <ToastSlot bottomInset={insets.bottom} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  body: { flex: 1, backgroundColor: colors.surface },
+  overlay: { backgroundColor: colors.surface },
+  body: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   landscapeBody: { flexDirection: 'row' },
   chart: { flex: 1 },
   sidePanel: { flexGrow: 0, width: PANEL_WIDTH, maxWidth: '47%', borderLeftWidth: 1, borderColor: colors.border },

@@ -1,13 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
+import { MAX_CHART_FONT_SCALE } from '@/chart/chartConfig';
 import { Card } from '@/ui/Card';
 import { CONTENT_PADDING } from '@/ui/Screen';
 import { SPACING } from '@/ui/theme';
 
-// The height that a chart needs: its time axis, and each pane with its title.
-const BASE_CHART_HEIGHT = 70;
-const PANE_HEIGHT = 84;
+import { useIsShortWindow } from './useIsShortWindow';
+
+// The height that a chart needs at a font scale of 1: its time axis, and each pane with its title.
+const BASE_CHART_HEIGHT = 60;
+const PANE_HEIGHT = 90;
+const SHORT_WINDOW_PANE_HEIGHT = 70;
 
 /** The chart keeps its touches, so it must leave part of the viewport free for scrolling. */
 const MAX_VIEWPORT_FRACTION = 0.75;
@@ -24,8 +28,10 @@ interface InlineLayoutProps {
 export function InlineLayout({ above, readouts, chart, paneCount, below }: InlineLayoutProps): ReactElement {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [isChartTouched, setIsChartTouched] = useState(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHART_FONT_SCALE);
+  const paneHeight = useIsShortWindow() ? SHORT_WINDOW_PANE_HEIGHT : PANE_HEIGHT;
   const minHeight = Math.min(
-    BASE_CHART_HEIGHT + PANE_HEIGHT * Math.max(paneCount, 1),
+    fontScale * (BASE_CHART_HEIGHT + paneHeight * Math.max(paneCount, 1)),
     MAX_VIEWPORT_FRACTION * viewportHeight,
   );
 

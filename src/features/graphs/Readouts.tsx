@@ -5,8 +5,8 @@ import { formatSeriesValue, getMinMeanMax, type ChartSeries } from '@/chart/char
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
-/** The mean advance of a character of the `label` variant. */
-const CHARACTER_WIDTH = 8.2;
+/** The mean advance of a character, with a share of the gap between two columns. */
+const CHARACTER_WIDTHS = { label: 8.8, captionStrong: 7.6 };
 
 const PHASE_COUNT = 3;
 
@@ -40,16 +40,20 @@ interface SampleReadoutProps {
 export function SampleReadout({ series, sampleIndex }: SampleReadoutProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const cellWidth = Math.max(...series.map(getLongestLabelLength)) * CHARACTER_WIDTH * fontScale;
+  const scaledLength = Math.max(...series.map(getLongestLabelLength)) * fontScale;
+  const labelColumnCount = Math.floor(width / (scaledLength * CHARACTER_WIDTHS.label));
+  const captionColumnCount = Math.floor(width / (scaledLength * CHARACTER_WIDTHS.captionStrong));
+  // The smaller variant is used only where it makes room for another column.
+  const variant = labelColumnCount < Math.min(captionColumnCount, PHASE_COUNT) ? 'captionStrong' : 'label';
 
   function renderCell(entry: ChartSeries): ReactElement {
     const label = formatSeriesValue(entry, entry.values[sampleIndex ?? -1] ?? NaN);
     return (
       <View key={entry.index} accessible aria-label={`${entry.name} ${label}`} style={styles.cell}>
-        <Text variant="label" color={entry.color} numberOfLines={1} style={styles.name}>
+        <Text variant={variant} color={entry.color} numberOfLines={1} style={styles.name}>
           {entry.name}
         </Text>
-        <Text variant="label" isTabular>
+        <Text variant={variant} isTabular>
           {label}
         </Text>
       </View>
@@ -58,7 +62,7 @@ export function SampleReadout({ series, sampleIndex }: SampleReadoutProps): Reac
 
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {arrangeColumns(series, Math.floor(width / cellWidth)).map((column, index) => (
+      {arrangeColumns(series, captionColumnCount).map((column, index) => (
         <View key={index} style={styles.column}>
           {column.map(renderCell)}
         </View>

@@ -393,6 +393,49 @@ describe('full screen', () => {
     expect(screen.getByText('Full-screen graph')).toBeOnTheScreen();
   });
 
+  test('leaves an open sheet on top when the phone is rotated', async () => {
+    await renderView();
+    await pressButton('Choose channels');
+
+    setWindowSize(844, 390);
+    await advanceTime(0);
+
+    expect(screen.getByRole('heading', { name: 'Channels' })).toBeOnTheScreen();
+  });
+
+  test('opens when the sheet that delayed it closes', async () => {
+    await renderView();
+    await pressButton('Choose channels');
+    setWindowSize(844, 390);
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Full-screen graph')).toBeOnTheScreen();
+  });
+
+  test('keeps its own sheet open when the phone returns to portrait', async () => {
+    await renderView();
+    setWindowSize(844, 390);
+    await advanceTime(0);
+    await pressButton('Choose channels');
+
+    setWindowSize(390, 844);
+    await advanceTime(0);
+
+    expect(screen.getByRole('heading', { name: 'Channels' })).toBeOnTheScreen();
+  });
+
+  test('closes when the phone returns to portrait', async () => {
+    await renderView();
+    setWindowSize(844, 390);
+    await advanceTime(0);
+
+    setWindowSize(390, 844);
+    await advanceTime(0);
+
+    expect(screen.queryByText('Full-screen graph')).toBeNull();
+  });
+
   test('closes on Back while the phone stays in landscape', async () => {
     await renderView();
     setWindowSize(844, 390);

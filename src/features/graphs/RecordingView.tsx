@@ -1,5 +1,5 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { classifyChannels, getSelectedChannels, selectDefaultChannels } from '@/chart/channelSelection';
 import { Chart, type ChartHandle } from '@/chart/Chart';
@@ -10,9 +10,9 @@ import { findCursorIndexes } from '@/chart/sampleIndex';
 import { selectTimeAxis } from '@/chart/timeAxis';
 import type { Recording } from '@/domain/recording';
 import { markWaveformGaps } from '@/domain/waveformGaps';
+import { EmptyState } from '@/ui/EmptyState';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { Text } from '@/ui/Text';
-import { SPACING, type ColorName } from '@/ui/theme';
+import type { ColorName } from '@/ui/theme';
 
 import { ChannelPicker } from './ChannelPicker';
 import { ChartToolbar } from './ChartToolbar';
@@ -118,7 +118,6 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
         <ChannelPicker
           channels={channels}
           selectedIndexes={selectedIndexes}
-          isWrapping={isFullScreen}
           onChange={(indexes) => {
             setChosenIndexes(indexes);
             releaseValueAxes();
@@ -166,11 +165,12 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
         onViewChange={setView}
       />
     ) : (
-      <View style={styles.empty}>
-        <Text color="textSecondary" align="center">
-          {emptyMessage}
-        </Text>
-      </View>
+      <EmptyState
+        icon={ChartLine}
+        tone="neutral"
+        title={isLive ? 'No graph yet' : 'Nothing to draw'}
+        message={emptyMessage}
+      />
     );
 
   if (isFullScreen) {
@@ -204,5 +204,3 @@ export function RecordingView(props: RecordingViewProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ empty: { flex: 1, justifyContent: 'center', padding: SPACING.lg } });

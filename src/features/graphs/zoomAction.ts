@@ -13,7 +13,8 @@ export interface ZoomAction {
   nextView: ChartView | null;
 }
 
-function addFaultMargin({ startS, endS }: FaultFinding['interval'], [firstS, lastS]: Range): Range {
+/** Returns the time range of a close-up: the fault with its context, within the range of the recording. */
+export function addFaultMargin({ startS, endS }: FaultFinding['interval'], [firstS, lastS]: Range): Range {
   const marginS = Math.max(FAULT_MARGIN_RATIO * (endS - startS), MIN_FAULT_MARGIN_S);
   return [Math.max(startS - marginS, firstS), Math.min(endS + marginS, lastS)];
 }

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Finding } from '@/domain/findings/finding';
 import type { TripCause } from '@/domain/tripCause';
@@ -13,11 +13,9 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
+import { useIsShortWindow } from '../useIsShortWindow';
 import { describeFinding } from './describeFinding';
 import { FindingSheet } from './FindingSheet';
-
-/** Below this window height, in units of scaled text, the summary is only in the sheet and the chart gets its space. */
-const MIN_SUMMARY_WINDOW_HEIGHT = 700;
 
 interface FindingCardProps {
   finding: Finding;
@@ -28,8 +26,8 @@ interface FindingCardProps {
 /** Summarizes a finding above its chart. The whole card opens the checks and the measured values. */
 export function FindingCard({ finding, deviceCause }: FindingCardProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_SUMMARY_WINDOW_HEIGHT;
+  // A compact card leaves the summary to the sheet.
+  const isCompact = useIsShortWindow();
   const description = describeFinding(finding, deviceCause);
   const { tone, title, summary, deviceNote, checks } = description;
   const actionLabel = checks.length > 0 ? 'What to check' : 'Details';

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useMemo, useRef, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { getDeviceIdentity } from '@/domain/device';
 import type { Recording } from '@/domain/recording';
@@ -9,15 +10,20 @@ import type { Unsubscribe } from '@/services/deviceLink';
 import { useSessionState } from '@/session/SessionContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { createStyles } from '@/ui/theme';
+import { EmptyState } from '@/ui/EmptyState';
+import { CONTENT_PADDING } from '@/ui/Screen';
+import { createStyles, SIZES, SPACING } from '@/ui/theme';
 
 import { describeDeviceError } from '../../dashboard/describeDeviceError';
 import { useRatedCurrentA } from '../../settings/SettingsProvider';
 import { FullScreenHeader } from '../FullScreenHeader';
 import { RecordingView, type RecordingViewHandle } from '../RecordingView';
+import { useIsShortWindow } from '../useIsShortWindow';
 import type { LiveCollector, LiveState } from './liveCollector';
 import { useLiveCollector } from './LiveProvider';
 import { useSaveLiveGraph } from './useSaveLiveGraph';
+
+const FAILURE_TITLE = 'No live values';
 
 function subscribeToNothing(): Unsubscribe {
   return () => {};
@@ -37,6 +43,7 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
   const { samples, isStale, error } = useLiveState(collector);
   const info = useSessionState((state) => state.info);
   const ratedCurrentA = useRatedCurrentA();
+  const isShortWindow = useIsShortWindow();
   const recordingViewRef = useRef<RecordingViewHandle>(null);
   const { saveGraph, isSaving, picture } = useSaveLiveGraph(recordingViewRef);
 
@@ -47,7 +54,30 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
     [samples, info, ratedCurrentA],
   );
   const isEmpty = samples.timesS.length === 0;
+  const retryStream = (): void => void collector.requestStream();
 
+  if (error && isEmpty) {
+    return (
+      <ScrollView contentContainerStyle={styles.failure}>
+        {modeSelector}
+        <EmptyState icon={ChartLine} tone="danger" title={FAILURE_TITLE} message={describeDeviceError(error)}>
+          <Button label="Retry" onPress={retryStream} />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+
+  const saveButton = (
+    <Button
+      label="Save"
+      icon={Download}
+      isLoading={isSaving}
+      isDisabled={isEmpty}
+      accessibilityHint={isEmpty ? 'There are no values to save yet' : 'Saves the values and a picture'}
+      onPress={() => saveGraph(recording)}
+      style={isShortWindow && styles.topButton}
+    />
+  );
   return (
     <View style={styles.panel}>
       {picture}
@@ -58,30 +88,23 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
           live={{ isStale }}
           above={
             <>
-              {modeSelector}
+              <View style={styles.topRow}>
+                <View style={styles.modeSelector}>{modeSelector}</View>
+                {/* Below the chart, Save would be out of view. */}
+                {isShortWindow && saveButton}
+              </View>
               {error && (
                 <Banner
                   tone="danger"
-                  title="No live values"
+                  title={FAILURE_TITLE}
                   message={describeDeviceError(error)}
-                  action={{ label: 'Retry', onPress: () => void collector.requestStream() }}
+                  action={{ label: 'Retry', onPress: retryStream }}
                 />
               )}
             </>
           }
-          below={
-            <Button
-              label="Save"
-              icon={Download}
-              isLoading={isSaving}
-              isDisabled={isEmpty}
-              accessibilityHint={isEmpty ? 'There are no values to save yet' : 'Saves the values and a picture'}
-              onPress={() => saveGraph(recording)}
-            />
-          }
-          renderFullScreenHeader={(exitFullScreen) => (
-            <FullScreenHeader title={`Live: ${info.name}`} onBack={exitFullScreen} />
-          )}
+          below={!isShortWindow && saveButton}
+          renderFullScreenHeader={(exitFullScreen) => <FullScreenHeader title="Live graph" onBack={exitFullScreen} />}
         />
       </View>
     </View>
@@ -91,4 +114,8 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
 const useStyles = createStyles(({ colors }) => ({
   panel: { flex: 1, overflow: 'hidden' },
   cover: { flex: 1, backgroundColor: colors.background },
+  failure: { ...CONTENT_PADDING, flexGrow: 1 },
+  topRow: { flexDirection: 'row', gap: SPACING.sm },
+  modeSelector: { flex: 1 },
+  topButton: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
 }));

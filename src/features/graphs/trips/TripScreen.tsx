@@ -3,14 +3,18 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TripHeader } from '@/domain/tripRecord';
 import { useSessionState } from '@/session/SessionContext';
+import { isActive } from '@/session/sessionState';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { preventLineBreaks } from '@/ui/formatTime';
 import { HeaderButton } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
+import { SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 import { DAY_LABEL_REFRESH_MS, useNow } from '@/ui/useNow';
 
 import { AppHeader } from '../../dashboard/AppHeader';
@@ -26,7 +30,11 @@ import { useDeviceTrips } from './TripsProvider';
 import { formatTripTime, getCauseLabel } from './tripTexts';
 
 function DownloadNotice({ hasFailed }: { hasFailed: boolean }): ReactElement {
-  if (hasFailed) return <EmptyState icon={ChartLine} tone="neutral" title="No graph yet" />;
+  const isLinkActive = useSessionState(isActive);
+  if (hasFailed || !isLinkActive) {
+    const message = 'It opens after the download.';
+    return <EmptyState icon={ChartLine} tone="neutral" title="No graph yet" message={message} />;
+  }
   return <EmptyState icon={ChartLine} title="Getting the graph" message="Stay near the device." isBusy />;
 }
 
@@ -72,6 +80,17 @@ function NotRecordedNotice({ newestHeader, nowMs, onRetry }: NotRecordedNoticePr
   );
 }
 
+/** In a narrow window it has no text, which keeps the device and the time of the trip on one line. */
+function SaveButton({ isSaving, onPress }: { isSaving: boolean; onPress: () => void }): ReactElement {
+  const isNarrow = useIsNarrowWindow();
+  if (!isNarrow) return <HeaderButton label="Save" icon={Download} isLoading={isSaving} onPress={onPress} />;
+  return (
+    <View style={styles.saveIcon}>
+      <IconButton label="Save" icon={Download} color="onHeader" isDisabled={isSaving} onPress={onPress} />
+    </View>
+  );
+}
+
 function TripView({ reference }: { reference: TripReference }): ReactElement {
   const trips = useDeviceTrips();
   const transfer = useTransfer();
@@ -104,11 +123,7 @@ function TripView({ reference }: { reference: TripReference }): ReactElement {
           subtitle={header ? `${deviceName} · ${preventLineBreaks(formatTripTime(header, nowMs))}` : deviceName}
           showsAlarms={false}
           onBack={goBack}
-          action={
-            content && (
-              <HeaderButton label="Save" icon={Download} isLoading={isSaving} onPress={() => void saveFile(content)} />
-            )
-          }
+          action={content && <SaveButton isSaving={isSaving} onPress={() => void saveFile(content)} />}
         />
       }
       footer={
@@ -157,5 +172,9 @@ export function TripScreen(): ReactElement {
   return <TripView key={id} reference={id === 'current' ? id : Number(id)} />;
 }
 
-// No minimum width, so that it fits beside the longer label of the export.
-const styles = StyleSheet.create({ reportButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the screen margin.
+  saveIcon: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
+  // No minimum width, so that it fits beside the longer label of the export.
+  reportButton: { flexGrow: 1 },
+});

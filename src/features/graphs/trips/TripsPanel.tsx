@@ -14,7 +14,6 @@ import { Button } from '@/ui/Button';
 import { CardGroup } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatCount } from '@/ui/formatNumber';
-import { formatDayLabel, formatTimeWithSeconds } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { CONTENT_PADDING } from '@/ui/Screen';
@@ -29,11 +28,17 @@ import { useTransfer } from '../../transfer/useTransfer';
 import { useDeviceTrips } from './TripsProvider';
 import { formatTripTime, getCauseLabel } from './tripTexts';
 
-function TripList({ headers }: { headers: readonly TripHeader[] }): ReactElement {
+const FAILURE_TITLE = 'The trips could not be read';
+
+function TripList({ headers, footer }: { headers: readonly TripHeader[]; footer: ReactNode }): ReactElement {
   const nowMs = useNow(DAY_LABEL_REFRESH_MS);
   if (headers.length === 0) {
     const message = 'When protection stops the motor, the device keeps a graph of the moments before.';
-    return <EmptyState icon={ChartLine} title="No trip graphs" message={message} />;
+    return (
+      <EmptyState icon={ChartLine} title="No trip graphs" message={message}>
+        {footer}
+      </EmptyState>
+    );
   }
   return (
     <View>
@@ -43,7 +48,7 @@ function TripList({ headers }: { headers: readonly TripHeader[] }): ReactElement
           <ListRow
             key={header.id}
             title={getCauseLabel(header)}
-            subtitle={`${formatDayLabel(header.at, nowMs)} · ${formatTimeWithSeconds(header.at)}`}
+            subtitle={formatTripTime(header, nowMs)}
             accessibilityLabel={`${getCauseLabel(header)}, ${formatTripTime(header, nowMs)}`}
             accessibilityHint="Opens the trip graph"
             leading={<IconTile icon={ZapOff} tone="danger" />}
@@ -52,6 +57,7 @@ function TripList({ headers }: { headers: readonly TripHeader[] }): ReactElement
           />
         ))}
       </CardGroup>
+      <View style={styles.footer}>{footer}</View>
     </View>
   );
 }
@@ -74,36 +80,54 @@ export function TripsPanel({ modeSelector }: { modeSelector: ReactNode }): React
     return () => transfer.cancel();
   }, [isFocused, isLinkActive, deviceState, refreshList, transfer]);
 
-  const hasFailed = transferState.status === 'failed';
+  const failureMessage = transferState.status === 'failed' ? describeDeviceError(transferState.error) : null;
+
+  function renderUnreadList(): ReactElement {
+    if (!isLinkActive) {
+      const message = 'The trips load when the link is back.';
+      return <EmptyState icon={ChartLine} tone="neutral" title="Trips not read yet" message={message} />;
+    }
+    if (failureMessage === null) return <Skeleton label="Reading the trips" />;
+    return (
+      <EmptyState icon={ChartLine} tone="danger" title={FAILURE_TITLE} message={failureMessage}>
+        <Button label="Retry" onPress={refreshList} />
+      </EmptyState>
+    );
+  }
+
+  function renderRefresh(): ReactNode {
+    if (!isLinkActive) {
+      return (
+        <Text variant="caption" color="textSecondary" align="center">
+          The list updates when the link is back.
+        </Text>
+      );
+    }
+    const isLoading = transferState.status === 'running';
+    return (
+      failureMessage === null && (
+        <Button label="Refresh" icon={RefreshCw} variant="text" isLoading={isLoading} onPress={refreshList} />
+      )
+    );
+  }
+
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {modeSelector}
-      {hasFailed && isLinkActive && (
+      {headers !== null && isLinkActive && failureMessage !== null && (
         <Banner
           tone="danger"
-          title="The trips could not be read"
-          message={describeDeviceError(transferState.error)}
+          title={FAILURE_TITLE}
+          message={failureMessage}
           action={{ label: 'Retry', onPress: refreshList }}
         />
       )}
-      {headers !== null && <TripList headers={headers} />}
-      {!isLinkActive && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {headers === null ? 'The trips load when the link is back.' : 'The list updates when the link is back.'}
-        </Text>
-      )}
-      {isLinkActive && !hasFailed && headers === null && <Skeleton label="Reading the trips" />}
-      {isLinkActive && !hasFailed && headers !== null && (
-        <Button
-          label="Refresh"
-          icon={RefreshCw}
-          variant="text"
-          isLoading={transferState.status === 'running'}
-          onPress={refreshList}
-        />
-      )}
+      {headers === null ? renderUnreadList() : <TripList headers={headers} footer={renderRefresh()} />}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { ...CONTENT_PADDING, flexGrow: 1, gap: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { ...CONTENT_PADDING, flexGrow: 1, gap: SPACING.md },
+  footer: { paddingTop: SPACING.xs },
+});
