@@ -8,8 +8,11 @@ import { Pulse } from './Pulse';
 import { SPACING, TONE_COLORS, useTheme, type Tone } from './theme';
 
 const RING_RADII = [49, 37, 25];
-const MAX_SIZE = 164;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.2;
+const MIN_SIZE = 72;
+const MAX_SIZE = 208;
+/** The rings get a fraction of the height that the header, the text and the footer leave. */
+const RESERVED_HEIGHT = 300;
+const FREE_HEIGHT_FRACTION = 0.3;
 
 interface HaloProps {
   icon: LucideIcon;
@@ -21,7 +24,9 @@ interface HaloProps {
 export function Halo({ icon, tone, isPulsing = false }: HaloProps): ReactElement {
   const { foreground } = TONE_COLORS[tone];
   const color = useTheme().colors[foreground];
-  const size = Math.min(MAX_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - RESERVED_HEIGHT * fontScale;
+  const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, freeHeight * FREE_HEIGHT_FRACTION));
   const RingContainer = isPulsing ? Pulse : View;
   return (
     <View aria-hidden style={[styles.halo, { width: size, height: size }]}>

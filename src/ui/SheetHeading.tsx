@@ -5,6 +5,7 @@ import { Banner } from './Banner';
 import { SHEET_MARGIN } from './SheetScrollView';
 import { Text } from './Text';
 import { SPACING } from './theme';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export interface SheetHeadingProps {
   title: string;
@@ -17,6 +18,7 @@ export interface SheetHeadingProps {
 
 /** Stays above a sheet's scrolling content. It scrolls by itself only when the content has no height left to give. */
 export function SheetHeading({ title, subtitle, warning, isCompact }: SheetHeadingProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const showsSubtitle = subtitle !== undefined && !(isCompact && warning);
   return (
     <ScrollView
@@ -25,7 +27,7 @@ export function SheetHeading({ title, subtitle, warning, isCompact }: SheetHeadi
       contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
       <View style={styles.titles}>
-        <Text role="heading" variant={isCompact ? 'bodyStrong' : 'title'}>
+        <Text role="heading" variant={isCompact || isNarrow ? 'row' : 'title'}>
           {title}
         </Text>
         {showsSubtitle && (
@@ -34,7 +36,7 @@ export function SheetHeading({ title, subtitle, warning, isCompact }: SheetHeadi
           </Text>
         )}
       </View>
-      {warning ? <Banner title={warning} isCompact={isCompact} /> : null}
+      {warning ? <Banner title={warning} isCompact={isCompact || isNarrow} /> : null}
     </ScrollView>
   );
 }
@@ -42,6 +44,6 @@ export function SheetHeading({ title, subtitle, warning, isCompact }: SheetHeadi
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SHEET_MARGIN, paddingTop: 20, paddingBottom: SPACING.sm },
-  compactContent: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  compactContent: { gap: SPACING.xs, paddingTop: 10, paddingBottom: SPACING.xs },
   titles: { gap: 2 },
 });

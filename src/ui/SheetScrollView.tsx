@@ -1,7 +1,7 @@
 import { createContext, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles, SPACING } from './theme';
+import { createStyles, SIZES, SPACING } from './theme';
 
 export const SHEET_MARGIN = 20;
 /** Far above the heading's 1, so that the content gives up its height first. */
@@ -25,6 +25,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight - viewportHeight > SPACING.sm;
+  const isTooShortToRead = isOverflowing && viewportHeight < SIZES.touchTarget / 2;
 
   function scrollToField(): void {
     if (contentRef.current === null) return;
@@ -52,7 +53,12 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
         setContentHeight(height);
         scrollToField();
       }}
-      style={[styles.scrollView, isOverflowing && styles.dividers, { minHeight: focusedFieldHeight + SPACING.sm }]}
+      style={[
+        styles.scrollView,
+        isOverflowing && styles.dividers,
+        isTooShortToRead && styles.hidden,
+        { minHeight: focusedFieldHeight + SPACING.sm },
+      ]}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <FieldFocusContext value={handleFieldFocus}>{children}</FieldFocusContext>
@@ -70,5 +76,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.surface,
   },
   dividers: { borderColor: colors.border },
+  hidden: { opacity: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SHEET_MARGIN, paddingVertical: SPACING.xs },
 }));

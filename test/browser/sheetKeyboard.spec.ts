@@ -29,3 +29,28 @@ test("a sheet shows a field's error above the keyboard", async ({ page }) => {
 
   await expect(page.getByText(/^Wrong password/)).toBeInViewport({ ratio: 1 });
 });
+
+test('a confirmation keeps its title and its warning above the keyboard', async ({ page }) => {
+  await typeWrongPassword(page);
+
+  await expect(page.getByText('Schedule a start of Well 4 pump?')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^The motor may start when/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a review with two warnings shows the password field and Stop without scrolling', async ({ page }) => {
+  await openApp(page);
+  await connectToDevice(page);
+  await openTab(page, 'Settings');
+  await page.getByRole('searchbox').fill('r');
+  for (const [name, text] of Object.entries({ 'Earth fault current': '0', 'Bluetooth power': '-8' })) {
+    await pressButton(page, new RegExp(`^${name},`));
+    await page.getByLabel('New value').fill(text);
+    await pressButton(page, 'Set');
+  }
+
+  await pressButton(page, 'Write to device');
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+
+  await expect(page.getByLabel('Device password')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Stop Well 3 pump')).toBeInViewport({ ratio: 1 });
+});

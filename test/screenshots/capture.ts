@@ -5,6 +5,7 @@ import { setFontScale } from './fontScale';
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Covers the layout passes and chart redraws that follow a resize or a theme change. */
 const SETTLE_TIME_MS = 250;
+const LAYOUT_PASS_COUNT = 3;
 const PAUSE_DELAY_MS = 500;
 const HIDE_SIMULATOR_HANDLE_CSS = '[aria-label="Open simulator panel"] { display: none !important; }';
 
@@ -30,11 +31,7 @@ const DEFAULT_LAYOUT_NAMES: LayoutName[] = ['phone', 'small', 'large-text', 'tab
 /** For a state with a focused input. */
 export const INPUT_LAYOUT_NAMES: LayoutName[] = [...DEFAULT_LAYOUT_NAMES, 'small-keyboard', 'phone-keyboard'];
 
-/**
- * Saves the current state as `screenshots/<name>.<layout>.<scheme>.png`, for each layout in light and dark.
- * The page's timers keep running: see `captureFrozenState` for a state that ends by itself.
- */
-export async function captureState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
+async function captureLayouts(page: Page, name: string, layoutNames: LayoutName[], waitForLayout: () => Promise<void>) {
   const initialViewport = page.viewportSize();
   const devTools = await page.context().newCDPSession(page);
   await page.mouse.move(0, 0);
@@ -46,7 +43,7 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
     if (fontScale !== 1) await setFontScale(page, fontScale);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_TIME_MS);
+      await waitForLayout();
       if (fontScale !== 1) await setFontScale(page, fontScale);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}.${layoutName}.${colorScheme}.png`,
@@ -60,10 +57,24 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
+/**
+ * Saves the current state as `screenshots/<name>.<layout>.<scheme>.png`, for each layout in light and dark.
+ * The page's timers keep running: see `captureFrozenState` for a state that ends by itself.
+ */
+export async function captureState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
+  await captureLayouts(page, name, layoutNames, () => page.waitForTimeout(SETTLE_TIME_MS));
+}
+
 /** Like `captureState`, with the page's timers paused. Call `page.clock.install()` before `openApp`. */
 export async function captureFrozenState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
   // The clock can pause only at a time in its future.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
-  await captureState(page, name, layoutNames);
+  await captureLayouts(page, name, layoutNames, async () => {
+    // react-native-web calls onLayout from a timer, and each call can cause another layout pass.
+    for (let passIndex = 0; passIndex < LAYOUT_PASS_COUNT; passIndex++) {
+      await page.waitForTimeout(SETTLE_TIME_MS / LAYOUT_PASS_COUNT);
+      await page.clock.runFor(1);
+    }
+  });
   await page.clock.resume();
 }

@@ -62,6 +62,18 @@ test('settings: groups, search and editors', async ({ page }) => {
   await captureState(page, 'settings-editor-options');
 });
 
+test('settings: Stop from an editor', async ({ page }) => {
+  await page.clock.install();
+  await openSettings(page);
+  await pressButton(page, 'Current');
+  await pressButton(page, /^Rated current,/);
+  await pressButton(page, 'Stop Well 3 pump');
+  await captureState(page, 'settings-editor-confirm-stop');
+  await pressButton(page, 'Stop');
+  await page.getByText('Stop accepted').waitFor();
+  await captureFrozenState(page, 'settings-editor-stopped', INPUT_LAYOUT_NAMES);
+});
+
 test('settings: conflict and discard', async ({ page }) => {
   await openSettings(page);
   await pressButton(page, 'Current');

@@ -77,7 +77,13 @@ export function DashboardTabs(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: SPACING.sm },
   indicator: {
     width: 48,

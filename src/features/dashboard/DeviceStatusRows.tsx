@@ -14,6 +14,7 @@ import { Badge } from '@/ui/Badge';
 import { formatCountdown, formatTimeWithSeconds } from '@/ui/formatTime';
 import { MAX_HEADER_FONT_SCALE, Text } from '@/ui/Text';
 import { SIZES, SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { describeExpectedStart, PENDING_START_LABELS } from './describePendingStart';
 import { DeviceStateBadge } from './DeviceStateBadge';
@@ -58,6 +59,7 @@ interface DeviceStatusRowsProps {
 /** The header's rows for the active session. */
 export function DeviceStatusRows({ showsLink, showsAlarms = true }: DeviceStatusRowsProps): ReactElement {
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
+  const isNarrow = useIsNarrowWindow();
   const isStartOverdue = useIsStartOverdue();
   const pendingStartText = useSessionState((state) => describePendingStart(state, isStartOverdue));
   const alarms = useSessionState(useShallow((state) => (showsAlarms ? (state.status?.alarms ?? []) : [])));
@@ -68,7 +70,7 @@ export function DeviceStatusRows({ showsLink, showsAlarms = true }: DeviceStatus
       <View style={styles.stateRow}>
         <View style={styles.state}>
           <DeviceStateBadge deviceState={deviceState} />
-          {showsLink ? <LinkBadge /> : <InstallationText isStale={deviceState === null} />}
+          {showsLink ? <LinkBadge isCompact={isNarrow} /> : <InstallationText isStale={deviceState === null} />}
         </View>
         <HeaderStopButton />
       </View>
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
   // Wraps beside the badge, so that the header keeps its height when the status goes stale.

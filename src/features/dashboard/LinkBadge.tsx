@@ -7,11 +7,19 @@ import { Badge } from '@/ui/Badge';
 
 const DOWN_LINK_LABELS = { lost: 'Link lost', connecting: 'Connecting', disconnected: 'No link' };
 
-export function LinkBadge(): ReactElement {
+/** `isCompact` omits the icon while the link is up, when Stop can share the row. */
+export function LinkBadge({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const link = useSessionState((state) => state.link);
   const isStale = useSessionState((state) => state.status === null);
   if (link !== 'connected')
     return <Badge variant="headerTint" tone="warning" icon={BluetoothOff} label={DOWN_LINK_LABELS[link]} />;
   const label = isStale ? 'Waiting' : 'Live';
-  return <Badge variant="header" icon={Bluetooth} label={label} accessibilityLabel={`Link: ${label}`} />;
+  return (
+    <Badge
+      variant="header"
+      icon={isCompact ? undefined : Bluetooth}
+      label={label}
+      accessibilityLabel={`Link: ${label}`}
+    />
+  );
 }

@@ -2,21 +2,33 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isInRange } from '@/domain/measurement';
-import { formatMeasurement, formatNumber, PLACEHOLDER, UNIT_DECIMALS, type MeasurementUnit } from '@/ui/formatNumber';
+import {
+  formatMeasurement,
+  formatNumber,
+  NOT_MEASURED_LABEL,
+  PLACEHOLDER,
+  UNIT_DECIMALS,
+  type MeasurementUnit,
+} from '@/ui/formatNumber';
 import { MAX_FONT_SCALE, Text } from '@/ui/Text';
 import { SIZES, SPACING, TYPOGRAPHY, type ColorName } from '@/ui/theme';
+import { useIsWideWindow } from '@/ui/useIsWideWindow';
 
-import { selectColumnVariant } from './gridLayout';
+import { selectColumnVariant, type ValueVariant } from './gridLayout';
 import { LevelBar } from './LevelBar';
 import type { Reading } from './readings';
 import { describeReading, ReadingValue } from './ReadingValue';
 
 /** The screen margin, the card padding and the card border, on both sides. */
 const HORIZONTAL_INSET = 2 * (2 * SPACING.lg + 1);
-const COLUMN_GAP = SPACING.sm;
 /** Each value gets at least the width of these, so that the layout holds when a motor stops or the status is stale. */
 const MIN_SIZING_VALUE = 10;
 const MIN_SIZING_VOLTAGE_V = 100;
+
+const LABEL_VARIANTS = {
+  regular: { phase: 'captionStrong', plain: 'caption' },
+  wide: { phase: 'bodyStrong', plain: 'body' },
+} as const;
 
 export interface GridCell {
   label: string;
@@ -30,7 +42,7 @@ export interface GridCell {
 
 interface ReadingGridProps {
   cells: readonly GridCell[];
-  maxVariant: 'value' | 'valueSmall';
+  maxVariant: ValueVariant;
   /** The value at the level bars' mark. Without it, the bars only compare the cells with each other. */
   referenceValue?: number | null;
 }
@@ -46,26 +58,43 @@ function getSizingValue({ reading, unit }: GridCell): { number: string; unit: st
   return { number: formatNumber(sizingValue, UNIT_DECIMALS[unit]), unit };
 }
 
-/** Shows the cells in columns, or in a row each where the columns would truncate a number. */
+function formatSecondary({ secondary, unit }: GridCell): string {
+  if (secondary === undefined) return '';
+  return `${secondary.label} ${secondary.reading === 'stale' ? PLACEHOLDER : formatMeasurement(secondary.reading, unit)}`;
+}
+
+/** Shows the cells in columns, or in a row each where the columns would truncate a number or wrap a caption. */
 export function ReadingGrid({ cells, maxVariant, referenceValue = null }: ReadingGridProps): ReactElement {
   const window = useWindowDimensions();
   const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
   const gridWidth = Math.min(window.width, SIZES.maxContentWidth) - HORIZONTAL_INSET;
-  const columnWidth = (gridWidth - COLUMN_GAP * (cells.length - 1)) / cells.length;
-  const columnVariant = selectColumnVariant({ values: cells.map(getSizingValue), columnWidth, fontScale, maxVariant });
+  const isWide = useIsWideWindow();
+  const columnGap = isWide ? SPACING.xl : SPACING.sm;
+  const columnWidth = (gridWidth - columnGap * (cells.length - 1)) / cells.length;
+  const captions = cells.flatMap((cell) => [formatSecondary(cell), cell.reading === null ? NOT_MEASURED_LABEL : '']);
+  const columnVariant = selectColumnVariant({
+    values: cells.map(getSizingValue),
+    captions,
+    columnWidth,
+    fontScale,
+    maxVariant,
+  });
   const isStacked = columnVariant === null;
   const variant = columnVariant ?? 'valueSmall';
   const valueStyle = [styles.value, { minHeight: TYPOGRAPHY[isStacked ? variant : maxVariant].lineHeight * fontScale }];
   const levelOneValue = referenceValue || Math.max(...cells.map(({ reading }) => getInRangeValue(reading))) || 1;
 
   return (
-    <View style={isStacked ? styles.rows : styles.columns}>
+    <View style={isStacked ? styles.rows : [styles.columns, { columnGap }]}>
       {cells.map((cell) => {
         const { label, reading, unit, phaseColor, secondary } = cell;
         return (
           <View key={label} accessible aria-label={describeCell(cell)} style={!isStacked && styles.column}>
             <View style={isStacked && styles.row}>
-              <Text variant={phaseColor ? 'captionStrong' : 'caption'} color={phaseColor ?? 'textSecondary'}>
+              <Text
+                variant={LABEL_VARIANTS[isWide ? 'wide' : 'regular'][phaseColor ? 'phase' : 'plain']}
+                color={phaseColor ?? 'textSecondary'}
+              >
                 {label}
               </Text>
               <View style={valueStyle}>
@@ -80,8 +109,8 @@ export function ReadingGrid({ cells, maxVariant, referenceValue = null }: Readin
               />
             )}
             {secondary && (
-              <Text variant="caption" color="textSecondary" style={styles.secondary}>
-                {`${secondary.label} ${secondary.reading === 'stale' ? PLACEHOLDER : formatMeasurement(secondary.reading, unit)}`}
+              <Text variant={isWide ? 'body' : 'caption'} color="textSecondary" style={styles.secondary}>
+                {formatSecondary(cell)}
               </Text>
             )}
           </View>
@@ -97,9 +126,9 @@ function describeCell({ label, reading, unit, secondary }: GridCell): string {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: COLUMN_GAP },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
-  rows: { gap: SPACING.sm },
+  rows: { gap: SPACING.md },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -108,5 +137,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   value: { justifyContent: 'center' },
-  secondary: { marginTop: 2, letterSpacing: -0.2 },
+  // The negative margin lets a caption with the widest digits use the gap instead of wrapping.
+  secondary: { marginTop: 2, marginRight: -SPACING.xs, letterSpacing: -0.2 },
 });

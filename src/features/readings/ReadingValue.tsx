@@ -40,7 +40,7 @@ export function ReadingValue({ reading, unit, variant }: ReadingValueProps): Rea
   if (reading === 'stale') return <Text variant={variant}>{PLACEHOLDER}</Text>;
   if (reading === OVER_RANGE) {
     return (
-      <Text variant="label" color="danger">
+      <Text variant={variant === 'display' ? 'value' : 'label'} color="danger">
         {OVER_RANGE_LABEL}
       </Text>
     );
@@ -48,7 +48,7 @@ export function ReadingValue({ reading, unit, variant }: ReadingValueProps): Rea
   return (
     <Text variant={variant} isTabular>
       {formatNumber(reading, UNIT_DECIMALS[unit])}
-      <Text variant="caption" color="textSecondary" style={styles.unit}>
+      <Text variant={variant === 'display' ? 'body' : 'caption'} color="textSecondary" style={styles.unit}>
         {`\u00A0${unit}`}
       </Text>
     </Text>

@@ -11,7 +11,8 @@ import { Text } from '@/ui/Text';
 import { DeviceScreen } from '../dashboard/DeviceScreen';
 import { useSaveFile } from '../files/useSaveFile';
 import { CurrentTripLink } from '../graphs/trips/CurrentTripLink';
-import { useRatedCurrentA } from '../settings/SettingsProvider';
+import { useConfirmedSettings, useRatedCurrentA } from '../settings/SettingsProvider';
+import { getNominalVoltageV } from './nominalVoltage';
 import { getUnmeasuredChannels } from './readings';
 import { ReadingsView } from './ReadingsView';
 
@@ -22,6 +23,7 @@ export function ReadingsScreen(): ReactElement {
   const status = useSessionState((state) => state.status);
   const lastStatus = useSessionState((state) => state.lastStatus);
   const ratedCurrentA = useRatedCurrentA();
+  const confirmedSettings = useConfirmedSettings();
   const { saveFile, isSaving } = useSaveFile();
 
   function saveStatus(): void {
@@ -36,6 +38,7 @@ export function ReadingsScreen(): ReactElement {
         status={status}
         unmeasuredChannels={lastStatus ? getUnmeasuredChannels(lastStatus) : []}
         ratedCurrentA={ratedCurrentA}
+        nominalVoltageV={confirmedSettings && getNominalVoltageV(confirmedSettings.settings)}
       />
       <ButtonRow>
         <Button

@@ -7,8 +7,8 @@ import type { StatusSnapshot } from '@/domain/status';
 import { Badge } from '@/ui/Badge';
 import { formatNumber, formatPercent, NOT_MEASURED_LABEL, PLACEHOLDER } from '@/ui/formatNumber';
 import { Text } from '@/ui/Text';
-import { SPACING } from '@/ui/theme';
 import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
+import { useIsWideWindow } from '@/ui/useIsWideWindow';
 
 import { ReadingCard } from './ReadingCard';
 import type { GridCell } from './ReadingGrid';
@@ -36,10 +36,17 @@ interface ReadingsViewProps {
   unmeasuredChannels?: readonly ReadingChannel[];
   /** Gives the load percentage and the mark on the current bars. */
   ratedCurrentA: number | null;
+  /** Gives the mark on the voltage bars. */
+  nominalVoltageV?: number | null;
 }
 
 /** The cards of one status, for the live screen and the file viewer. The parent scrolls. */
-export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }: ReadingsViewProps): ReactElement {
+export function ReadingsView({
+  status,
+  unmeasuredChannels = [],
+  ratedCurrentA,
+  nominalVoltageV,
+}: ReadingsViewProps): ReactElement {
   function getReading(channel: ReadingChannel): Reading {
     if (status !== null) return status[channel];
     return unmeasuredChannels.includes(channel) ? null : 'stale';
@@ -61,6 +68,9 @@ export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }:
     <Text variant="caption" color="textSecondary">{`${formatPercent(loadPct)} of rated`}</Text>
   );
   const isNarrow = useIsNarrowWindow();
+  const isWide = useIsWideWindow();
+  const phaseVariant = isWide ? 'display' : 'value';
+  const totalVariant = isWide ? 'value' : 'valueSmall';
   const isPowerFactorMeasured = getReading('p') !== null && getReading('s') !== null;
 
   return (
@@ -68,7 +78,7 @@ export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }:
       <ReadingCard
         title="Current"
         cells={currentCells}
-        maxVariant="value"
+        maxVariant={phaseVariant}
         referenceValue={ratedCurrentA}
         footnote={isNarrow && loadText}
         summary={
@@ -84,7 +94,8 @@ export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }:
       <ReadingCard
         title="Voltage"
         cells={voltageCells}
-        maxVariant="value"
+        maxVariant={phaseVariant}
+        referenceValue={nominalVoltageV}
         summary={
           <UnbalanceBadge
             unbalancePct={status && computeVoltageUnbalancePct(status)}
@@ -99,16 +110,17 @@ export function ReadingsView({ status, unmeasuredChannels = [], ratedCurrentA }:
           { label: 'Reactive Q', reading: getReading('q'), unit: 'kvar' },
           { label: 'Total S', reading: getReading('s'), unit: 'kVA' },
         ]}
-        maxVariant="valueSmall"
+        maxVariant={totalVariant}
         summary={<PowerFactor value={status?.pf ?? null} isMeasured={isPowerFactorMeasured} />}
       />
       <ReadingCard
         title="Energy"
+        showsTitle={false}
         cells={[
           { label: 'Active energy', reading: getReading('energyActive'), unit: 'kWh' },
           { label: 'Reactive energy', reading: getReading('energyReactive'), unit: 'kvarh' },
         ]}
-        maxVariant="valueSmall"
+        maxVariant={totalVariant}
       />
     </View>
   );
@@ -133,7 +145,7 @@ function PowerFactor({ value, isMeasured }: { value: number | null; isMeasured: 
   return (
     <View accessible aria-label={`Power factor: ${text === PLACEHOLDER ? 'No data' : text}`} style={styles.powerFactor}>
       <Text variant="caption" color="textSecondary">
-        Power factor
+        {isMeasured ? 'Power factor' : 'Power factor:'}
       </Text>
       <Text variant={isMeasured ? 'row' : 'caption'} color={isMeasured ? 'text' : 'textSecondary'} isTabular>
         {text}
@@ -149,6 +161,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: 6,
   },
 });

@@ -1,7 +1,7 @@
 import { TYPOGRAPHY } from '@/ui/theme';
 
 /** Largest first. */
-const VALUE_VARIANTS = ['value', 'valueSmall', 'row'] as const;
+const VALUE_VARIANTS = ['display', 'value', 'valueSmall', 'row'] as const;
 
 export type ValueVariant = (typeof VALUE_VARIANTS)[number];
 
@@ -11,11 +11,16 @@ const SEPARATOR_WIDTH_EM = 0.27;
 const UPPERCASE_WIDTH_EM = 0.85;
 const LOWERCASE_WIDTH_EM = 0.53;
 
+/** The mean width of a character of a caption such as "UAB 399.5 V". */
+const CAPTION_CHARACTER_WIDTH_EM = 0.54;
+
 /** Above this text size, stacking is preferred to the smallest variant, which would undo the user's setting. */
 const MAX_COMPACT_FONT_SCALE = 1.2;
 
 interface GridContent {
   values: readonly { number: string; unit: string }[];
+  /** The captions that must each fit a column on one line. */
+  captions: readonly string[];
   columnWidth: number;
   fontScale: number;
   maxVariant: ValueVariant;
@@ -31,7 +36,16 @@ function estimateWidth(number: string, unit: string, variant: ValueVariant): num
 }
 
 /** Returns the largest text variant at which every value fits its column, or null when the values need a row each. */
-export function selectColumnVariant({ values, columnWidth, fontScale, maxVariant }: GridContent): ValueVariant | null {
+export function selectColumnVariant({
+  values,
+  captions,
+  columnWidth,
+  fontScale,
+  maxVariant,
+}: GridContent): ValueVariant | null {
+  const captionCharacterWidth = CAPTION_CHARACTER_WIDTH_EM * TYPOGRAPHY.caption.fontSize * fontScale;
+  if (captions.some((caption) => caption.length * captionCharacterWidth > columnWidth)) return null;
+
   const candidates = VALUE_VARIANTS.slice(
     VALUE_VARIANTS.indexOf(maxVariant),
     fontScale > MAX_COMPACT_FONT_SCALE ? -1 : undefined,

@@ -34,7 +34,7 @@ const ADAPTER_STATES: Record<AdapterState, { label: string; problem: LinkErrorCo
 };
 
 const EMPTY_STATES: Record<ScanState['phase'], { title: string; message: string }> = {
-  idle: { title: 'Find a device', message: 'Stand near the cabinet and tap Scan.' },
+  idle: { title: 'Find a device', message: 'Stand near the cabinet and tap\u00A0Scan.' },
   scanning: { title: 'Looking for devices', message: 'Devices in range appear here.' },
   no_devices: {
     title: 'No devices found',
@@ -100,7 +100,7 @@ export function ScanScreen(): ReactElement {
       {recentDevices.length > 0 && <RecentList devices={recentDevices} isDisabled={isUnavailable} />}
       {problem !== null && devices.length === 0 && recentDevices.length === 0 && (
         <EmptyState
-          icon={BluetoothOff}
+          icon={isUnavailable ? BluetoothOff : Radar}
           tone="neutral"
           title="Cannot scan"
           message="Saved files open without Bluetooth."

@@ -16,6 +16,7 @@ import { formatCount } from '@/ui/formatNumber';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { SIZES, SPACING } from '@/ui/theme';
+import { useIsWideWindow } from '@/ui/useIsWideWindow';
 
 import { MARK_APPEARANCES, type MarkedParam, type MarkKind } from './settingMarks';
 
@@ -31,6 +32,7 @@ const GROUP_ICONS: Record<DisplayGroup, LucideIcon> = {
 const MARK_KINDS = Object.keys(MARK_APPEARANCES) as MarkKind[];
 
 function GroupRow({ group, params }: { group: DisplayGroup; params: readonly MarkedParam[] }): ReactElement {
+  const isWide = useIsWideWindow();
   const markCounts = MARK_KINDS.map((kind) => ({
     ...MARK_APPEARANCES[kind],
     count: params.filter(({ mark }) => mark?.kind === kind).length,
@@ -38,7 +40,7 @@ function GroupRow({ group, params }: { group: DisplayGroup; params: readonly Mar
   return (
     <ListRow
       title={DISPLAY_GROUP_LABELS[group]}
-      subtitle={formatCount(params.length, 'setting')}
+      subtitle={isWide ? params.map(({ name }) => name).join(', ') : formatCount(params.length, 'setting')}
       leading={<IconTile icon={GROUP_ICONS[group]} tone="accent" />}
       hasChevron
       onPress={() => router.navigate({ pathname: '/device/settings/[group]', params: { group } })}

@@ -7,6 +7,8 @@ import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { SIZES, SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
+import { useIsWideWindow } from '@/ui/useIsWideWindow';
 
 import { formatRange, formatValue } from './formatSetting';
 import { MARK_APPEARANCES, type MarkedParam } from './settingMarks';
@@ -25,13 +27,15 @@ export function SettingRow({ param, showsGroup, onEdit, onUndo }: SettingRowProp
   const isPending = value !== null && pendingValue !== null;
   const valueText = formatValue(param, isPending ? pendingValue : value);
   const details = [showsGroup && DISPLAY_GROUP_LABELS[group], formatRange(param), definition === null && 'Read-only'];
+  const isNarrow = useIsNarrowWindow();
+  const help = useIsWideWindow() && definition ? `\n${definition.help}` : '';
   return (
     <ListRow
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ') + help}
       accessibilityLabel={`${name}, ${valueText}${isPending ? ', pending' : ''}`}
       trailing={<SettingValueText text={valueText} color={isPending ? 'accent' : 'text'} />}
-      hasChevron={onEdit !== undefined}
+      hasChevron={onEdit !== undefined && !isNarrow}
       onPress={onEdit}
     >
       {mark && (
@@ -54,7 +58,7 @@ const styles = StyleSheet.create({
   markRow: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     marginTop: -SPACING.md,
     marginRight: -SPACING.sm,
     marginBottom: -SPACING.sm,
@@ -66,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 11,
   },
   note: { flexShrink: 1 },
 });

@@ -13,4 +13,4 @@ export function SettingValueText({ text, color }: { text: string; color?: ColorN
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ value: { maxWidth: '52%' } });

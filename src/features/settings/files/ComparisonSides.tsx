@@ -10,6 +10,7 @@ import { formatDate, formatTime, preventLineBreaks } from '@/ui/formatTime';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { SPACING, type ColorName } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import type { LoadedSettingsFile } from './SettingsFileLoader';
 
@@ -17,7 +18,9 @@ type Side = Pick<LoadedSettingsFile, 'name' | 'device' | 'readAt' | 'warnings'>;
 
 function SideRow({ side, icon, color }: { side: Side; icon: LucideIcon; color: ColorName }): ReactElement {
   const { name, device, readAt } = side;
-  const details = [device.name, device.serial, preventLineBreaks(`${formatDate(readAt)} ${formatTime(readAt)}`)];
+  const identity = [device.name, device.serial].filter(Boolean).join(' · ');
+  const details = [identity, preventLineBreaks(`${formatDate(readAt)} ${formatTime(readAt)}`)];
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   return (
     <View accessible style={styles.side}>
       <Icon icon={icon} color={color} />
@@ -26,7 +29,7 @@ function SideRow({ side, icon, color }: { side: Side; icon: LucideIcon; color: C
           {name}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {details.filter(Boolean).join(separator)}
         </Text>
       </View>
     </View>

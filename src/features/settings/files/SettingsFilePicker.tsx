@@ -18,6 +18,7 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { CONTENT_PADDING, Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 interface SettingsFilePickerProps {
   /** Names what the chosen file is compared with. */
@@ -32,6 +33,7 @@ export function SettingsFilePicker({ subtitle, files, onPick }: SettingsFilePick
   const [query, setQuery] = useState('');
   const importer = useImportFiles({ onFinished: () => setQuery('') });
   const { icon, tone } = FILE_KINDS.settings;
+  const isNarrow = useIsNarrowWindow();
   const hasSettingsFile = files.some(({ kind }) => kind === 'settings');
   const matches = filterFiles(files, { query, kind: 'settings' });
 
@@ -43,7 +45,7 @@ export function SettingsFilePicker({ subtitle, files, onPick }: SettingsFilePick
           subtitle={[file.deviceName, preventLineBreaks(formatDate(createTimestamp(file.createdAt)))]
             .filter(Boolean)
             .join(' · ')}
-          leading={<IconTile icon={icon} tone={tone} />}
+          leading={!isNarrow && <IconTile icon={icon} tone={tone} />}
           hasChevron
           onPress={() => onPick(file)}
         />
