@@ -58,7 +58,7 @@ export function formatChannelHeader({ name, unit, phaseId }: ChannelLabel): stri
 
 /** Returns the headers that are not the time and do not describe the whole recording. */
 export function findOtherHeaders(headers: readonly Header[]): Header[] {
-  return headers.filter((header) => header.text !== '' && !findColumn(header, NON_CHANNEL_COLUMNS));
+  return headers.filter((header) => !findColumn(header, NON_CHANNEL_COLUMNS));
 }
 
 /** Returns null when `header` has no unit and is not a channel of a sample. A channel keeps the file's unit. */

@@ -33,6 +33,24 @@ describe('columns', () => {
     expect(warnings).toEqual(['Column "PF" is not shown, because its header has no unit in brackets.']);
   });
 
+  test('reports a column with no unit whose numbers start in a later chunk', async () => {
+    const { warnings } = await parseCsv(`Time (s),IA (A),PF\n${'0,12,\n'.repeat(10_000)}1,12,0.8\n`);
+
+    expect(warnings).toEqual(['Column "PF" is not shown, because its header has no unit in brackets.']);
+  });
+
+  test('reports a column of numbers with no header', async () => {
+    const { warnings } = await parseCsv('Time (s),,IA (A)\n0,,12\n1,230,12\n');
+
+    expect(warnings).toEqual(['Column 2 is not shown, because it has no header.']);
+  });
+
+  test('ignores an empty column with no header', async () => {
+    const { warnings } = await parseCsv('Time (s),IA (A),\r\n0,12,\r\n');
+
+    expect(warnings).toEqual([]);
+  });
+
   test('reports an added column with a unit that holds text', async () => {
     const { warnings } = await parseCsv('Time (s),IA (A),Note (Tom)\n0,12,noisy\n');
 
@@ -154,11 +172,14 @@ describe('numbers', () => {
     await expect(parseCsv(text)).rejects.toThrow(/^Row 3, column "P \(kW\)": .* a decimal or a thousands separator/);
   });
 
-  test.each(['#DIV/0!', '12 A', '1.2.3', '(5)', '-Infinity'])('rejects %j in a known channel', async (cell) => {
-    await expect(parseCsv(`Time (s),IA (A)\n0,${cell}\n`)).rejects.toThrow(
-      `Row 2, column "IA (A)": "${cell}" is not a number.`,
-    );
-  });
+  test.each(['#DIV/0!', '12 A', '12abc', '1.2.3', '(5)', '-Infinity', '0x10', '0B11', '0o7'])(
+    'rejects %j in a known channel',
+    async (cell) => {
+      await expect(parseCsv(`Time (s),IA (A)\n0,${cell}\n`)).rejects.toThrow(
+        `Row 2, column "IA (A)": "${cell}" is not a number.`,
+      );
+    },
+  );
 });
 
 describe('rows', () => {
@@ -200,5 +221,38 @@ describe('rows', () => {
     const { warnings } = await parseCsv('Time (s),IA (A),Row count\n0,1,3\n1,1,3\n');
 
     expect(warnings).toEqual(['The file was saved with 3 rows and now has 2. It was cut off or edited.']);
+  });
+});
+
+describe('a last row with no line break', () => {
+  const createText = (cell: string, lastCell: string) => `Time (s),IA (A)\n${`0,${cell}\n`.repeat(30)}1,${lastCell}`;
+
+  test.each([
+    ['12.34', '12.3'],
+    ['12.34', '12.'],
+    ['12.34', '1'],
+    ['230', '23'],
+  ])('after rows of %s, reads the truncated %s as not measured', async (cell, lastCell) => {
+    const channels = await readChannels(createText(cell, lastCell));
+
+    expect(channels['IA (A)'].slice(-2)).toEqual([Number(cell), NaN]);
+  });
+
+  test('names the truncated cell', async () => {
+    const { warnings } = await parseCsv(createText('12.34', '1'));
+
+    expect(warnings).toEqual([
+      'The file seems to be cut off. Row 32, column "IA (A)": "1" has fewer digits than the rows above, and is left out.',
+    ]);
+  });
+
+  test.each([
+    ['as many decimals', createText('12.34', '0.00'), 0],
+    ['more decimals', createText('2300', '2.5'), 2.5],
+    ['a closing quote', createText('12.34', '"12"'), 12],
+    ['an empty row after it', createText('12.34', '12\n,'), 12],
+    ['few rows above it', 'Time (s),IA (A)\n0,12.34\n1,12', 12],
+  ])('keeps a last cell with %s', async (_evidence, text, expected) => {
+    expect((await readChannels(text))['IA (A)'].at(-1)).toBe(expected);
   });
 });

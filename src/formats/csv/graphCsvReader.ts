@@ -20,8 +20,10 @@ import {
   type ChannelHeader,
 } from './graphColumns';
 import { getHeaderConversion, type Header } from './header';
-import { parseMeasurementKeyword, parseNumber, type DecimalSeparator } from './numberCell';
-import { assertHasRows, createCellError, type Row, type Table } from './table';
+import { parseNumber } from './numberCell';
+import { createColumnReader } from './numberColumn';
+import { assertHasRows, createCellError, isBlank, type Row, type Table } from './table';
+import { COMPARED_ROW_COUNT, findTruncatedCell } from './truncatedCell';
 
 export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promise<ParsedFile> {
   const timeHeader = table.getHeader(SAMPLE_TIME);
@@ -35,16 +37,23 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
   let previousTime = -Number.MAX_VALUE;
   const timeChunks: Float64Array[] = [];
   const chunksByChannel = new Map(channelHeaders.map((channel) => [channel, [] as Float64Array[]]));
-  await table.scanRows(checkpoint, (rows) => {
+  const unitlessHeaders = new Set(otherHeaders.filter((header) => parseChannelHeader(header) === null));
+  let lastRows: Row[] = [];
+  await table.scanRows(checkpoint, (rows, text) => {
     if (rows.length === 0) return;
-    if (timeChunks.length === 0) warnings.push(...getMissingUnitWarnings(reader, rows, otherHeaders));
-    const times = readColumn(reader, rows, timeHeader);
+    for (const header of unitlessHeaders) {
+      if (!holdsNumber(reader, rows, header)) continue;
+      unitlessHeaders.delete(header);
+      warnings.push(formatMissingUnitWarning(header));
+    }
+    const readColumn = createColumnReader(reader, rows, text);
+    const times = readColumn(timeHeader);
     assertAscending(times, previousTime, rows, timeHeader);
     previousTime = times.at(-1) ?? previousTime;
     timeChunks.push(convertToSeconds(1) === 1 ? times : times.map(convertToSeconds));
     for (const [channel, chunks] of chunksByChannel) {
       try {
-        chunks.push(readColumn(reader, rows, channel.header));
+        chunks.push(readColumn(channel.header));
       } catch (error) {
         // Text in a column that someone added must not cost the device's own channels.
         if (!(error instanceof FormatError) || channel.sampleIndex !== null) throw error;
@@ -53,6 +62,7 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
       }
     }
     fields.addRows(rows);
+    lastRows = lastRows.concat(rows).slice(-COMPARED_ROW_COUNT);
   });
   assertHasRows(fields.rowCount);
   // A recording that the app saved can have no channels: a COMTRADE record with digital channels only.
@@ -61,8 +71,14 @@ export async function readGraphCsv(table: Table, checkpoint: Checkpoint): Promis
   }
 
   const channels: Channel[] = [];
-  for (const [{ label }, chunks] of chunksByChannel) {
-    channels.push({ ...label, values: await concatArrays(Float64Array, chunks, () => checkpoint(1)) });
+  const truncatedCell = findTruncatedCell(table, lastRows);
+  for (const [{ header, label }, chunks] of chunksByChannel) {
+    const values = await concatArrays(Float64Array, chunks, () => checkpoint(1));
+    if (truncatedCell?.columnIndex === header.index) {
+      values[values.length - 1] = NaN;
+      warnings.push(truncatedCell.warning);
+    }
+    channels.push({ ...label, values });
   }
   const timesS = await concatArrays(Float64Array, timeChunks, () => checkpoint(1));
   const recording = { timesS, channels, ...readFileFields(fields) };
@@ -88,41 +104,6 @@ async function createReader(table: Table, channels: ChannelHeader[], checkpoint:
   return new CellReader(table, decimalSeparator, null);
 }
 
-/**
- * Returns the values under `header` in the header's own unit, with NaN where not measured. Converting the cells takes
- * half of the time of reading a file, so `Float64Array` converts them in one native call, and only a cell that it
- * cannot read goes through the full rules.
- */
-function readColumn(reader: CellReader, rows: Row[], header: Header): Float64Array {
-  const { index } = header;
-  const values = new Float64Array(getPointDecimalCells(rows, index, reader.decimalSeparator) as unknown[] as number[]);
-  // The conversion reads a blank cell as 0, and takes "-Infinity" for a number.
-  for (let rowIndex = values.indexOf(0); rowIndex !== -1; rowIndex = values.indexOf(0, rowIndex + 1)) {
-    if (rows[rowIndex]?.cells[index]?.trim() === '') values[rowIndex] = NaN;
-  }
-  if (!values.includes(NaN) && !values.includes(-Infinity)) return values;
-  rows.forEach((row, rowIndex) => {
-    const isConverted = (values[rowIndex] ?? NaN) > -Infinity;
-    if (!isConverted && row.cells[index] !== '') values[rowIndex] = readCell(reader, row, header);
-  });
-  return values;
-}
-
-/** Returns undefined for each cell that needs the full rules, because its point can be a thousands separator. */
-function getPointDecimalCells(rows: Row[], index: number, separator: DecimalSeparator | null): (string | undefined)[] {
-  if (separator === '.') return rows.map((row) => row.cells[index]);
-  return rows.map((row) => {
-    const cell = row.cells[index];
-    if (cell === undefined || cell.includes('.')) return undefined;
-    return separator === null ? cell : cell.replace(',', '.');
-  });
-}
-
-function readCell(reader: CellReader, row: Row, header: Header): number {
-  const keywordValue = parseMeasurementKeyword(row.cells[header.index] ?? '');
-  return keywordValue === undefined ? reader.readUnconvertedNumber(row, header) : (keywordValue ?? NaN);
-}
-
 function assertAscending(times: Float64Array, precedingTime: number, rows: Row[], header: Header): void {
   let previousTime = precedingTime;
   for (let index = 0; index < times.length; index++) {
@@ -137,12 +118,18 @@ function assertAscending(times: Float64Array, precedingTime: number, rows: Row[]
   }
 }
 
-function getMissingUnitWarnings(reader: CellReader, [firstRow]: Row[], headers: Header[]): string[] {
-  const holdsNumber = ({ index }: Header): boolean =>
-    !Number.isNaN(parseNumber(firstRow?.cells[index] ?? '', reader.decimalSeparator ?? '.'));
-  return headers
-    .filter((header) => parseChannelHeader(header) === null && holdsNumber(header))
-    .map(({ text }) => `Column "${text}" is not shown, because its header has no unit in brackets.`);
+function holdsNumber(reader: CellReader, rows: Row[], { index }: Header): boolean {
+  const separator = reader.decimalSeparator ?? '.';
+  return rows.some(({ cells }) => {
+    const cell = cells[index] ?? '';
+    return !isBlank(cell) && !Number.isNaN(parseNumber(cell, separator));
+  });
+}
+
+function formatMissingUnitWarning({ text, index }: Header): string {
+  return text === ''
+    ? `Column ${index + 1} is not shown, because it has no header.`
+    : `Column "${text}" is not shown, because its header has no unit in brackets.`;
 }
 
 function readFileFields(fields: FileFields): Omit<Recording, 'timesS' | 'channels'> {

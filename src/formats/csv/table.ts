@@ -37,6 +37,11 @@ export class Table {
     return !this.isCommaDelimited || this.text.hasQuotes;
   }
 
+  /** Returns true when `text`, which is shorter than a chunk, is the very end of the file. */
+  endsWith(text: string): boolean {
+    return this.text.chunks.slice(-2).join('').endsWith(text);
+  }
+
   findHeader(column: Column): Header | null {
     const cachedHeader = this.headerByColumn.get(column);
     if (cachedHeader !== undefined) return cachedHeader;
@@ -55,14 +60,21 @@ export class Table {
     throw new FormatError(`No ${name} column in header: ${shortenText(headerTexts.join(', '), 120)}`);
   }
 
-  /** Passes the non-empty data rows to `visitRows` in batches, until it returns a value, which is the result. */
-  async scanRows<Result>(checkpoint: Checkpoint, visitRows: (rows: Row[]) => Result | void): Promise<Result | null> {
+  /**
+   * Passes the non-empty data rows to `visitRows` in batches, with the text that contains them, until it returns a
+   * value, which is the result.
+   */
+  async scanRows<Result>(
+    checkpoint: Checkpoint,
+    visitRows: (rows: Row[], text: string) => Result | void,
+  ): Promise<Result | null> {
     const { chunks } = this.text;
     let firstRowNumber = 1;
     let pendingText = '';
     for (const [index, chunk] of chunks.entries()) {
-      const { cellRows, remainder } = this.parseRows(pendingText + chunk, index === chunks.length - 1, firstRowNumber);
-      const result = visitRows(this.selectDataRows(cellRows, firstRowNumber));
+      const text = pendingText + chunk;
+      const { cellRows, remainder } = this.parseRows(text, index === chunks.length - 1, firstRowNumber);
+      const result = visitRows(this.selectDataRows(cellRows, firstRowNumber), text);
       if (result !== undefined) return result as Result;
       firstRowNumber += cellRows.length;
       pendingText = remainder;
