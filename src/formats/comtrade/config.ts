@@ -14,7 +14,8 @@ export interface AnalogChannelConfig {
   unit: string;
   multiplier: number;
   offset: number;
-  /** The declared largest raw value; NaN when blank. */
+  /** The declared range of the raw values; NaN when blank. */
+  minRawValue: number;
   maxRawValue: number;
   /** The factor to primary values: 1 for a primary channel, null for a secondary channel with no usable ratio. */
   primaryRatio: number | null;

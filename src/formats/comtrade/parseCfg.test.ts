@@ -1,4 +1,11 @@
-import { createCfg, encodeText, readRecord, readRecording, readValues } from '../../../test/helpers/comtradeFixtures';
+import {
+  createCfg,
+  encodeText,
+  readRecord,
+  readRecording,
+  readTimes,
+  readValues,
+} from '../../../test/helpers/comtradeFixtures';
 import { UNDECODED_TEXT_WARNING } from '../decodeText';
 import { isCfg } from './readComtrade';
 
@@ -89,6 +96,26 @@ describe('text', () => {
   });
 });
 
+describe('time multiplier', () => {
+  test.each([
+    [1999, ['0.5'], 0.0005],
+    [1999, ['0,5'], 0.0005],
+    [1999, ['2,5E+00'], 0.0025],
+    [2013, ['0,5', '+1,+1', '0,0'], 0.0005],
+    [2013, ['0,500000'], 0.0005],
+    [2013, ['1,1', '0,0'], 0.001],
+    [2013, ['-5,x'], 0.001],
+  ])('in revision %i, the lines %j put timestamp 1000 at %f s', async (year, trailer, expectedS) => {
+    expect(await readTimes({ station: `S,R,${year}`, rates: ['0,2'], trailer })).toEqual([0, expectedS]);
+  });
+
+  test('reads the time codes after a multiplier with a decimal comma', async () => {
+    const { timeOrigin } = await readRecording({ station: 'S,R,2013', trailer: ['1,0', '+2,+2', '0,0'] });
+
+    expect(timeOrigin.utcOffsetMin).toBe(120);
+  });
+});
+
 describe('dates', () => {
   test.each([
     ['Station,Relay', '03/02/24', '2024-03-02'],
@@ -108,6 +135,7 @@ describe('dates', () => {
   test.each([
     ['1:02:3', '01:02:03.000'],
     ['01:02:03.5', '01:02:03.500'],
+    ['01:02:03,500000', '01:02:03.500'],
     ['01:02:03.123400000001', '01:02:03.123'],
   ])('reads the time %s', async (time, expected) => {
     const { timeOrigin } = await readRecording({ start: `03/02/2024,${time}` });
@@ -152,6 +180,7 @@ test.each([
   ['a missing channel line', { counts: '2,2A,0D' }, 'declares 2 channels'],
   ['a missing rate line', { rateCount: 2 }, 'number of sample rates'],
   ['a negative rate', { rates: ['-1,2'] }, 'Line 6 '],
+  ['a line that is a multiplier or time codes', { station: 'S,R,2013', trailer: ['0,5'] }, 'Line 10 '],
   ['an unknown data format', { format: 'FLOAT64' }, 'data format'],
   ['too many channels', { counts: '999999,999999A,0D' }, 'The limit is 10000'],
   ['more data than the size limit', { rates: ['1000,2000000000'] }, 'The limit is 64 MB'],

@@ -13,6 +13,8 @@ import {
 const MAX_CHANNEL_COUNT = 10_000;
 const ANALOG_FIELD_COUNT = 13;
 const ANALOG_FIELD_COUNT_1991 = 10;
+/** The time multiplier, the time codes and the time quality. */
+const TRAILING_LINE_COUNT_2013 = 3;
 const CHANNEL_COUNTS = /^\d+,(\d+) *A(?:,(\d+) *D)?$/i;
 const NANOSECOND_FRACTION = /\.\d{7}/;
 
@@ -66,6 +68,7 @@ function parseAnalogChannel(line: CfgLine, revision: Revision): AnalogChannelCon
     unit,
     multiplier: parseNumber(multiplier),
     offset: offset ? parseNumber(offset) : 0,
+    minRawValue: parseNumber(min),
     maxRawValue: parseNumber(max),
     primaryRatio: getPrimaryRatio(parseNumber(primary), parseNumber(secondary), side),
   };
@@ -113,6 +116,29 @@ function matchDataFormat(line: CfgLine | undefined): DataFormat | undefined {
   return DATA_FORMATS.find((format) => format === text);
 }
 
+/** Returns the date and the time of `line`. A decimal comma in the seconds splits the time into two fields. */
+function getDateFields({ fields: [date = '', time = '', fraction] }: CfgLine): string[] {
+  return [date, fraction === undefined || time.includes('.') ? time : `${time}.${fraction}`];
+}
+
+/**
+ * Returns true when the first of the `lines` after the data format is the time multiplier. With a decimal comma it has
+ * two fields, like the time codes that come first in a CFG of revision 2013 that omits the multiplier.
+ */
+function startsWithTimeMultiplier(lines: readonly CfgLine[], revision: Revision): boolean {
+  const [line] = lines;
+  if (!line || line.fields.length === 1) return line !== undefined;
+  if (!isNumber(line.fields.join('.'))) return false;
+  const [first = '', second] = line.fields;
+  const canBeTimeCodes =
+    revision === 2013 &&
+    lines.length < TRAILING_LINE_COUNT_2013 &&
+    line.fields.every((field) => parseTimeCode(field) !== null);
+  if (!canBeTimeCodes) return true;
+  if (first === second || /^[+-]/.test(first)) return false;
+  throw createLineError(line, 'the time multiplier with a decimal point');
+}
+
 /** Parses the lines after the channel descriptions. */
 function parseTiming(
   lines: readonly CfgLine[],
@@ -127,12 +153,13 @@ function parseTiming(
   }
   const leadingLines = lines.slice(0, formatIndex);
   const dateLines = leadingLines.slice(-2).filter(isDateLine);
-  const [startFields = [], triggerFields = []] = dateLines.map(({ fields }) => fields);
+  const [startFields = [], triggerFields = []] = dateLines.map(getDateFields);
   const sampling = parseSampling(leadingLines.filter((line) => !dateLines.includes(line)));
 
-  const trailingFields = lines.slice(formatIndex + 1).map(({ fields }) => fields);
-  const timeMultiplier = trailingFields[0]?.length === 1 ? parseNumber(trailingFields.shift()?.[0]) : NaN;
-  const [timeCode, localCode] = (revision === 2013 ? trailingFields[0] : undefined) ?? [];
+  const trailingLines = lines.slice(formatIndex + 1);
+  const multiplierLine = startsWithTimeMultiplier(trailingLines, revision) ? trailingLines.shift() : undefined;
+  const timeMultiplier = parseNumber(multiplierLine?.fields.join('.'));
+  const [timeCode, localCode] = (revision === 2013 ? trailingLines[0]?.fields : undefined) ?? [];
   const baseUnitS = revision === 2013 && NANOSECOND_FRACTION.test(startFields[1] ?? '') ? 1e-9 : 1e-6;
   return {
     ...sampling,

@@ -1,14 +1,34 @@
 import { FormatError } from '../formatError';
 import type { Checkpoint } from '../parseProgress';
-import { allocateRawData, type BinaryFormat, type ComtradeConfig, type RawData } from './config';
-import { ANALOG_OFFSET, getBinaryLayout, MISSING_INT32, TIMESTAMP_OFFSET } from './datLayout';
+import {
+  allocateRawData,
+  type AnalogChannelConfig,
+  type BinaryFormat,
+  type ComtradeConfig,
+  type RawData,
+} from './config';
+import { ANALOG_OFFSET, getBinaryLayout, MISSING_INT32, TIMESTAMP_OFFSET, type BinaryLayout } from './datLayout';
 import { processInBatches } from './processInBatches';
 
 const MISSING_TIMESTAMP = 0xffffffff;
 const TIMESTAMP_MODULUS = 2 ** 32;
 const END_OF_FILE_BYTE = 0x1a;
+/** Recorders declare a signed range as up to 32767 or 32768. */
+const INT16_LIMIT = 0x8000;
+const STATUS_WORD_BYTES = 2;
+/** Bounds the work of telling signed from unsigned values, which is done without yielding. */
+const MAX_INSPECTED_ROW_COUNT = 10_000;
 
-const VALUE_TYPES: Record<BinaryFormat, { read: (view: DataView, offset: number) => number; missing: number }> = {
+interface ValueType {
+  read: (view: DataView, offset: number) => number;
+  missing: number | null;
+}
+
+type BinaryConfig = ComtradeConfig & { dataFormat: BinaryFormat };
+
+const UINT16: ValueType = { read: (view, offset) => view.getUint16(offset, true), missing: null };
+
+const VALUE_TYPES: Record<BinaryFormat, ValueType> = {
   BINARY: { read: (view, offset) => view.getInt16(offset, true), missing: -0x8000 },
   BINARY32: { read: (view, offset) => view.getInt32(offset, true), missing: MISSING_INT32 },
   FLOAT32: { read: (view, offset) => view.getFloat32(offset, true), missing: Math.fround(-3.4028235e38) },
@@ -26,22 +46,54 @@ function isBigEndian(view: DataView, rowSizeBytes: number): boolean {
   return view.byteLength >= 2 * rowSizeBytes && view.getUint32(rowSizeBytes, false) - view.getUint32(0, false) === 1;
 }
 
+/** Returns the standard's layout, or the layout with one more status word where only that fills `view` exactly. */
+function selectLayout(view: DataView, config: BinaryConfig): BinaryLayout {
+  const { dataFormat, analogChannels, statusChannels, sampleCount } = config;
+  const layout = getBinaryLayout(dataFormat, analogChannels.length, statusChannels.length);
+  const fillsView = (rowSizeBytes: number): boolean => view.byteLength === (sampleCount ?? 0) * rowSizeBytes;
+  if (fillsView(layout.rowSizeBytes) || hasAlignedRows(view, layout.rowSizeBytes)) return layout;
+  const rowSizeBytes = layout.rowSizeBytes + STATUS_WORD_BYTES;
+  // With one analog channel, the two bytes can as well be the upper half of a 32-bit value.
+  const canHaveSpareWord = statusChannels.length % 16 === 0 && analogChannels.length > 1;
+  if (canHaveSpareWord && fillsView(rowSizeBytes) && hasAlignedRows(view, rowSizeBytes)) {
+    return { ...layout, rowSizeBytes };
+  }
+  throw new FormatError(
+    `The COMTRADE data does not match its configuration, which describes ${dataFormat} rows of ${layout.rowSizeBytes} bytes. Check that the .cfg and the .dat belong to the same record.`,
+  );
+}
+
+/** Returns the sum of the absolute differences between consecutive values at `columnOffset`. */
+function computeVariation(view: DataView, { read }: ValueType, columnOffset: number, rowSizeBytes: number): number {
+  const rowCount = Math.min(Math.floor(view.byteLength / rowSizeBytes), MAX_INSPECTED_ROW_COUNT);
+  let variation = 0;
+  for (let row = 1; row < rowCount; row++) {
+    const offset = row * rowSizeBytes + columnOffset;
+    variation += Math.abs(read(view, offset) - read(view, offset - rowSizeBytes));
+  }
+  return variation;
+}
+
+/**
+ * The standard's BINARY values are signed, but a range such as 0 to 65535 declares unsigned ones. They are read so
+ * unless that breaks up the curve: with the wrong type, values jump by 65536 where they wrap.
+ */
+function isUnsigned(view: DataView, channel: AnalogChannelConfig, columnOffset: number, rowSizeBytes: number): boolean {
+  if (!(channel.minRawValue >= 0 && channel.maxRawValue > INT16_LIMIT)) return false;
+  const getVariation = (type: ValueType): number => computeVariation(view, type, columnOffset, rowSizeBytes);
+  return getVariation(UINT16) <= getVariation(VALUE_TYPES.BINARY);
+}
+
 /** Reads at most `config.sampleCount` rows of a DAT file in `format`. */
 export async function readBinaryDat(
   bytes: Uint8Array,
-  config: ComtradeConfig & { dataFormat: BinaryFormat },
+  config: BinaryConfig,
   statusIndexes: readonly number[],
   checkpoint: Checkpoint,
 ): Promise<RawData> {
-  const { dataFormat, analogChannels, statusChannels, sampleCount } = config;
-  const layout = getBinaryLayout(dataFormat, analogChannels.length, statusChannels.length);
-  const { valueSizeBytes, statusOffset, rowSizeBytes } = layout;
+  const { dataFormat, analogChannels, sampleCount } = config;
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  if (bytes.length !== (sampleCount ?? 0) * rowSizeBytes && !hasAlignedRows(view, rowSizeBytes)) {
-    throw new FormatError(
-      `The COMTRADE data does not match its configuration, which describes ${dataFormat} rows of ${rowSizeBytes} bytes. Check that the .cfg and the .dat belong to the same record.`,
-    );
-  }
+  const { valueSizeBytes, statusOffset, rowSizeBytes } = selectLayout(view, config);
   if (isBigEndian(view, rowSizeBytes)) {
     throw new FormatError('The COMTRADE data has a byte order that the standard does not allow. Export it as ASCII.');
   }
@@ -49,7 +101,12 @@ export async function readBinaryDat(
   const wholeRowCount = Math.floor(bytes.length / rowSizeBytes);
   const rowCount = Math.min(wholeRowCount, sampleCount ?? Infinity);
   const data = allocateRawData(config, statusIndexes, rowCount);
-  const { read, missing } = VALUE_TYPES[dataFormat];
+  const getColumnOffset = (index: number): number => ANALOG_OFFSET + index * valueSizeBytes;
+  const unsignedIndexes = new Set<number>();
+  for (const [index, channel] of dataFormat === 'BINARY' ? analogChannels.entries() : []) {
+    if (isUnsigned(view, channel, getColumnOffset(index), rowSizeBytes)) unsignedIndexes.add(index);
+    await checkpoint(0);
+  }
   let previousTimestamp = 0;
   let wrapCount = 0;
 
@@ -63,7 +120,8 @@ export async function readBinaryDat(
       data.timestamps[row] = timestamp === MISSING_TIMESTAMP ? NaN : timestamp + wrapCount * TIMESTAMP_MODULUS;
     }
     data.analogColumns.forEach((column, index) => {
-      const columnOffset = ANALOG_OFFSET + index * valueSizeBytes;
+      const { read, missing } = unsignedIndexes.has(index) ? UINT16 : VALUE_TYPES[dataFormat];
+      const columnOffset = getColumnOffset(index);
       for (let row = startRow; row < endRow; row++) {
         const value = read(view, row * rowSizeBytes + columnOffset);
         column[row] = value === missing ? NaN : value;

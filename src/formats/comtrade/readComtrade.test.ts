@@ -35,6 +35,29 @@ describe('binary data', () => {
     expect(await readValues({ format }, createBinaryDat(createValueRows(values), ValueArray))).toEqual(expected);
   });
 
+  test.each([
+    ['unsigned values across mid-scale', [32000, 32768, 33500, 65535]],
+    ['unsigned values above mid-scale', [40000, 40001]],
+    ['signed values across zero', [-700, -1, 0, 700]],
+  ])('reads %s in a channel that declares 0 to 65535', async (_, values) => {
+    const cfg = { format: 'BINARY', analog: ['1,IA,,,A,1,0,0,0,65535,1,1,P'], rates: [`1000,${values.length}`] };
+
+    expect(await readValues(cfg, createBinaryDat(createValueRows(values)))).toEqual(values);
+  });
+
+  test('reads signed values in a channel that declares -32768 to 32768', async () => {
+    const cfg = { format: 'BINARY', analog: ['1,IA,,,A,1,0,0,-32768,32768,1,1,P'] };
+
+    expect(await readValues(cfg, createBinaryDat(createValueRows([-5, -6])))).toEqual([-5, -6]);
+  });
+
+  test('skips a status word in a record with no status channels', async () => {
+    const cfg = { format: 'BINARY', analog: ['1,IA,,,A,1', '2,IB,,,A,1'], rates: ['1000,3'] };
+    const rows = createValueRows([5, 6, 7]).map((row) => [...row, 0]);
+
+    expect(await readValues(cfg, createBinaryDat(rows, Int16Array, 2))).toEqual([5, 6, 7]);
+  });
+
   test('skips two status words for 17 status channels', async () => {
     const cfg = { format: 'BINARY', status: Array(17).fill('1,Input,,,0') };
 
