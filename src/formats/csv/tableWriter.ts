@@ -15,7 +15,6 @@ const CELLS_PER_BATCH = 2000;
 const NEWLINE = '\r\n';
 /** Without a byte order mark, Excel reads the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
-const THREE_DECIMALS = /\.\d{3}$/;
 
 /** Returns an empty cell for a value that is not measured, and a keyword for one that is over range. */
 export function formatMeasurementCell(value: number | null): Cell {
@@ -32,11 +31,12 @@ export async function writeTable(
 ): Promise<Uint8Array> {
   if (rowCount === 0) throw new FormatError('There is nothing to save.');
   const encoder = new TextEncoder();
-  const chunks = [encoder.encode(BYTE_ORDER_MARK + formatRows([headerCells]))];
+  const chunks = [encoder.encode(BYTE_ORDER_MARK + formatRow(headerCells))];
   const rowsPerBatch = Math.ceil(CELLS_PER_BATCH / headerCells.length);
   for (let start = 0; start < rowCount; start += rowsPerBatch) {
     const length = Math.min(rowsPerBatch, rowCount - start);
-    chunks.push(encoder.encode(formatRows(Array.from({ length }, (_, offset) => getRowCells(start + offset)))));
+    const lines = Array.from({ length }, (_, offset) => formatRow(getRowCells(start + offset)));
+    chunks.push(encoder.encode(lines.join('')));
     await checkpoint((start + length) / rowCount);
   }
   return concatArrays(Uint8Array, chunks, () => checkpoint(1));
@@ -59,17 +59,20 @@ export function writeItems<Item>(
 }
 
 /** Writes 7.215 as "7.2150", because a spreadsheet that uses decimal commas opens "7.215" as 7215. */
-function disambiguateNumber(cell: Cell): Cell {
-  return typeof cell === 'number' && THREE_DECIMALS.test(String(cell)) ? `${cell}0` : cell;
+function formatCell(cell: Cell): string {
+  if (typeof cell !== 'number') return cell ?? '';
+  const text = String(cell);
+  return text.at(-4) === '.' ? `${text}0` : text;
 }
 
-function formatRows(rows: (readonly Cell[])[]): string {
-  // LibreOffice splits at semicolons and tabs too, which could start a formula in the middle of a text.
-  const quotes = (cell: Cell): boolean => typeof cell === 'string' && /[;\t]/.test(cell);
-  return (
-    Papa.unparse(
-      rows.map((cells) => cells.map(disambiguateNumber)),
-      { newline: NEWLINE, quotes },
-    ) + NEWLINE
-  );
+/** LibreOffice splits at semicolons and tabs too, which could start a formula in the middle of a text. */
+function needsQuotes(text: string): boolean {
+  return /[;\t]/.test(text);
+}
+
+function formatRow(cells: readonly Cell[]): string {
+  const texts = cells.map(formatCell);
+  // Only text can need quotes, and checking each number for them takes longer than formatting it.
+  const hasText = cells.some((cell) => typeof cell === 'string');
+  return (hasText ? Papa.unparse([texts], { quotes: needsQuotes }) : texts.join(',')) + NEWLINE;
 }
