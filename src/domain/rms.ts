@@ -12,6 +12,12 @@ const MAGNITUDE_TOLERANCE = 0.05;
 /** Frequency, angle, temperature, speed and power do not alternate, so their value for a cycle is the signed mean. */
 const NON_ALTERNATING_UNIT = /^(hz|°c?|deg\w*|rad|%|rpm|[km]?(w|va|var))$/i;
 
+/** The number of samples that `splitSegments` scans in one step. */
+const SAMPLES_PER_STEP = 10_000;
+
+/** A computation that yields after each step of a few milliseconds at most, so that its caller can pause it. */
+type Steps<Result> = Generator<void, Result, void>;
+
 /** Samples `startIndex` to `endIndex` (exclusive), which either all resolve the waveform or all do not. */
 interface Segment {
   startIndex: number;
@@ -34,18 +40,19 @@ function getSampleEndS(timesS: Float64Array, index: number): number {
   return timesS[index + 1] ?? 2 * (timesS[index] ?? NaN) - (timesS[index - 1] ?? NaN);
 }
 
-function splitSegments(timesS: Float64Array, periodS: number): Segment[] {
+function* splitSegments(timesS: Float64Array, periodS: number): Steps<Segment[]> {
   const segments: Segment[] = [];
   let segment: Segment | undefined;
-  timesS.forEach((timeS, index) => {
-    const isWaveform = getSampleEndS(timesS, index) - timeS <= periodS / MIN_SAMPLES_PER_CYCLE;
+  for (let index = 0; index < timesS.length; index++) {
+    const isWaveform = getSampleEndS(timesS, index) - (timesS[index] ?? NaN) <= periodS / MIN_SAMPLES_PER_CYCLE;
     if (segment?.isWaveform === isWaveform) {
       segment.endIndex = index + 1;
     } else {
       segment = { startIndex: index, endIndex: index + 1, isWaveform };
       segments.push(segment);
     }
-  });
+    if (index % SAMPLES_PER_STEP === 0) yield;
+  }
   return segments;
 }
 
@@ -64,7 +71,7 @@ function averageCycle({ values, unit }: Channel, startIndex: number, weights: re
 }
 
 /** Returns one row for each whole cycle. A sample is weighted by the part of its interval that lies in the cycle. */
-function convertWaveformSegment({ timesS, channels }: Recording, segment: Segment, periodS: number): Row[] {
+function* convertWaveformSegment({ timesS, channels }: Recording, segment: Segment, periodS: number): Steps<Row[]> {
   const segmentStartS = timesS[segment.startIndex] ?? NaN;
   const durationS = getSampleEndS(timesS, segment.endIndex - 1) - segmentStartS;
   const cycleCount = Math.floor(durationS / periodS + TIME_TOLERANCE);
@@ -84,6 +91,7 @@ function convertWaveformSegment({ timesS, channels }: Recording, segment: Segmen
     const values = channels.map((channel) => averageCycle(channel, startIndex, weights));
     rows.push({ timeS: cycleStartS + periodS / 2, values });
     startIndex += Math.max(weights.length - 1, 0);
+    yield;
   }
   return rows;
 }
@@ -106,17 +114,46 @@ function inferMagnitudeRatio(channels: readonly Channel[], index: number, lastCy
 }
 
 /** Returns the magnitudes of a slow segment as RMS values, or one gap row if its samples are not magnitudes. */
-function convertSlowSegment({ timesS, channels }: Recording, segment: Segment, lastCycle: Row | undefined): Row[] {
+function* convertSlowSegment(
+  { timesS, channels }: Recording,
+  segment: Segment,
+  lastCycle: Row | undefined,
+): Steps<Row[]> {
   // The first sample can still be the last one of the preceding waveform.
   const startIndex = segment.startIndex + 1;
   const ratio =
     lastCycle && startIndex < segment.endIndex ? inferMagnitudeRatio(channels, startIndex, lastCycle) : null;
   if (ratio === null) return [{ timeS: timesS[segment.startIndex] ?? NaN, values: channels.map(() => NaN) }];
   const divisors = channels.map(({ unit }) => (isAlternatingUnit(unit) ? ratio : 1));
-  return Array.from(timesS.subarray(startIndex, segment.endIndex), (timeS, offset) => ({
-    timeS,
-    values: channels.map(({ values }, index) => (values[startIndex + offset] ?? NaN) / (divisors[index] ?? NaN)),
-  }));
+  const rows: Row[] = [];
+  for (let index = startIndex; index < segment.endIndex; index++) {
+    const values = channels.map((channel, column) => (channel.values[index] ?? NaN) / (divisors[column] ?? NaN));
+    rows.push({ timeS: timesS[index] ?? NaN, values });
+    yield;
+  }
+  return rows;
+}
+
+/** Computes `convertToRms(recording)` in steps. */
+export function* convertToRmsInSteps(recording: Recording): Steps<Recording> {
+  if (recording.waveformFrequencyHz === null) return recording;
+  const periodS = 1 / recording.waveformFrequencyHz;
+  const rowsBySegment: Row[][] = [];
+  let lastCycle: Row | undefined;
+  for (const segment of yield* splitSegments(recording.timesS, periodS)) {
+    const segmentRows = segment.isWaveform
+      ? yield* convertWaveformSegment(recording, segment, periodS)
+      : yield* convertSlowSegment(recording, segment, lastCycle);
+    if (segment.isWaveform) lastCycle = segmentRows.at(-1);
+    rowsBySegment.push(segmentRows);
+  }
+  const rows = rowsBySegment.flat();
+  const channels: Channel[] = [];
+  for (const [index, channel] of recording.channels.entries()) {
+    channels.push({ ...channel, values: new Float64Array(rows.map((row) => row.values[index] ?? NaN)) });
+    yield;
+  }
+  return { ...recording, timesS: new Float64Array(rows.map((row) => row.timeS)), channels, waveformFrequencyHz: null };
 }
 
 /**
@@ -124,22 +161,8 @@ function convertSlowSegment({ timesS, channels }: Recording, segment: Segment, l
  * A cycle with a missing sample is NaN. A recording shorter than one cycle gives no samples.
  */
 export function convertToRms(recording: Recording): Recording {
-  if (recording.waveformFrequencyHz === null) return recording;
-  const periodS = 1 / recording.waveformFrequencyHz;
-  let lastCycle: Row | undefined;
-  const rows = splitSegments(recording.timesS, periodS).flatMap((segment) => {
-    if (!segment.isWaveform) return convertSlowSegment(recording, segment, lastCycle);
-    const cycles = convertWaveformSegment(recording, segment, periodS);
-    lastCycle = cycles[cycles.length - 1];
-    return cycles;
-  });
-  return {
-    ...recording,
-    timesS: Float64Array.from(rows, (row) => row.timeS),
-    channels: recording.channels.map((channel, index) => ({
-      ...channel,
-      values: Float64Array.from(rows, (row) => row.values[index] ?? NaN),
-    })),
-    waveformFrequencyHz: null,
-  };
+  const steps = convertToRmsInSteps(recording);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

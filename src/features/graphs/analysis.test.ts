@@ -31,3 +31,15 @@ test('lets a timer cancel it between two slow steps', async () => {
 
   await expect(createAnalysisAsync(createPhaseLossRecording(), controller.signal)).rejects.toThrow(CancelledError);
 });
+
+test('can be cancelled before it has converted a long waveform to RMS', async () => {
+  const timesS = Float64Array.from({ length: 20_000 }, (_, index) => index / 1000);
+  const channels = [{ name: 'UA', unit: 'V', values: timesS.map((timeS) => Math.sin(100 * Math.PI * timeS)) }];
+  const recording = { ...createPhaseLossRecording(), timesS, channels, waveformFrequencyHz: 50 };
+  let nowMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => nowMs++);
+  const controller = new AbortController();
+  setTimeout(() => controller.abort());
+
+  await expect(createAnalysisAsync(recording, controller.signal)).rejects.toThrow(CancelledError);
+});

@@ -3,7 +3,7 @@ import { analyzeRecording, analyzeSegments, iterateSegments } from '@/domain/fin
 import type { Finding } from '@/domain/findings/finding';
 import type { Segment } from '@/domain/findings/segments';
 import type { Recording } from '@/domain/recording';
-import { convertToRms } from '@/domain/rms';
+import { convertToRms, convertToRmsInSteps } from '@/domain/rms';
 import { createCheckpoint, type Checkpoint } from '@/formats/parseProgress';
 
 /** The number of samples that are scanned between two checkpoints. */
@@ -32,6 +32,16 @@ async function cacheStatistics({ channels }: Recording, checkpoint: Checkpoint):
   }
 }
 
+async function convertToRmsAsync(recording: Recording, checkpoint: Checkpoint): Promise<Recording> {
+  const steps = convertToRmsInSteps(recording);
+  let step = steps.next();
+  while (!step.done) {
+    await checkpoint(0);
+    step = steps.next();
+  }
+  return step.value;
+}
+
 async function analyzeRecordingAsync(recording: Recording, checkpoint: Checkpoint): Promise<Finding | null> {
   const lazySegments = iterateSegments(recording);
   if (lazySegments === null) return null;
@@ -50,7 +60,7 @@ async function analyzeRecordingAsync(recording: Recording, checkpoint: Checkpoin
 export async function createAnalysisAsync(recording: Recording, signal?: AbortSignal): Promise<Analysis> {
   const checkpoint = createCheckpoint({ signal });
   await cacheStatistics(recording, checkpoint);
-  const rmsRecording = convertToRms(recording);
+  const rmsRecording = await convertToRmsAsync(recording, checkpoint);
   const finding = await analyzeRecordingAsync(rmsRecording, checkpoint);
   await checkpoint(1);
   return { recording, rmsRecording, finding };
