@@ -14,7 +14,7 @@ export const FULL_SEQUENCE = [
   injectFault('short_circuit', 1000),
   requestOperation('reset_trip'),
   performAction('editRatedCurrent', 15),
-  requestOperation('write_settings', { gesture: 'double_tap' }),
+  requestOperation('write_settings', { delayMs: 1000, gesture: 'double_tap' }),
   performAction('saveFile', 'settings'),
   performAction('saveFile', 'status'),
   performAction('openTab', 'Logging'),
