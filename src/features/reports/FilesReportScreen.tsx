@@ -72,10 +72,9 @@ function FilesLoader({ files }: { files: readonly SavedFile[] }): ReactElement {
   const header = <AppHeader title="Service report" subtitle={subtitle} onBack={goBack} />;
   if (state.status === 'loaded') return <FilesForm header={header} reportFiles={state.reportFiles} />;
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={<Button label="Cancel" variant="secondary" onPress={goBack} />}>
       <EmptyState icon={FileText} title="Reading the files" isBusy>
         <ProgressBar label="Reading the files" fraction={state.fraction} />
-        <Button label="Cancel" variant="secondary" onPress={goBack} />
       </EmptyState>
     </Screen>
   );

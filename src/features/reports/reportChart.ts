@@ -7,7 +7,6 @@ import { createScene, type Size } from '@/chart/page/scene';
 import { NOT_MEASURED_LABEL } from '@/ui/formatNumber';
 import { THEMES } from '@/ui/palette';
 
-const WIDTH_PX = 680;
 const BASE_HEIGHT_PX = 130;
 const HEIGHT_PER_PANE_PX = 110;
 
@@ -45,10 +44,10 @@ function createTrace(series: ChartSeries, buckets: readonly Bucket[]): ReportTra
 }
 
 /** Lays `content` out like the app's chart, and reduces each channel to one minimum and maximum per pixel. */
-export function createReportChart(content: ChartContent): ReportChart {
+export function createReportChart(content: ChartContent, widthPx: number): ReportChart {
   const { timesS } = content.recording;
   const config = createChartConfig(content, THEMES.light, 1);
-  const size = { width: WIDTH_PX, height: BASE_HEIGHT_PX + HEIGHT_PER_PANE_PX * config.panes.length };
+  const size = { width: widthPx, height: BASE_HEIGHT_PX + HEIGHT_PER_PANE_PX * config.panes.length };
   const channels = new Map(content.series.map(({ index, statistics }) => [index, statistics]));
   const scene = createScene(config, { timesS, channels }, null, size);
 

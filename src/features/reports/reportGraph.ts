@@ -10,7 +10,7 @@ import { formatCount, formatNumber } from '@/ui/formatNumber';
 import { getContentTime } from '../files/contentMetadata';
 import type { Analysis } from '../graphs/analysis';
 import { describeFinding, type FindingDescription } from '../graphs/finding/describeFinding';
-import { createReportChart, type ReportChart } from './reportChart';
+import { createReportFigure, type ReportFigure } from './reportFigure';
 
 /** A recording, analyzed and reduced. It holds no samples, so a report needs one recording in memory at a time. */
 export interface ReportGraph {
@@ -21,7 +21,7 @@ export interface ReportGraph {
   /** Null when the recording has no three phase currents. */
   finding: FindingDescription | null;
   /** Null when the recording has no sample or no channel. */
-  chart: ReportChart | null;
+  figure: ReportFigure | null;
   /** Sentences that say how to read the chart. */
   remarks: string[];
 }
@@ -56,7 +56,7 @@ export function createReportGraph(analysis: Analysis, fileName: string | null): 
     at: getContentTime({ kind: 'graph', recording: source }),
     fileName,
     finding: finding && describeFinding(finding, source.trip?.cause ?? null),
-    chart: isDrawable ? createReportChart({ recording, series, shadedInterval: finding?.interval }) : null,
+    figure: isDrawable ? createReportFigure({ recording, series, shadedInterval: finding?.interval }) : null,
     remarks: remarks.filter((remark) => remark !== false),
   };
 }

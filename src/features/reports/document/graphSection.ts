@@ -2,11 +2,11 @@ import { formatDateTimeWithOffset } from '@/ui/formatTime';
 
 import { ISOLATION_WARNING, type FindingDescription } from '../../graphs/finding/describeFinding';
 import type { EvidenceRow } from '../../graphs/finding/formatEvidence';
-import type { ReportChart } from '../reportChart';
+import type { ReportFigure } from '../reportFigure';
 import type { ReportGraph } from '../reportGraph';
 import { renderSection, renderTable } from './blocks';
 import { renderChartSvg } from './chartSvg';
-import { markup, type Markup } from './markup';
+import { markup, type Markup, type MarkupValue } from './markup';
 
 export const NO_FINDING_TEXT = 'No finding: the recording has no three phase currents.';
 
@@ -16,15 +16,23 @@ function renderFinding({ tone, title, summary, deviceNote }: FindingDescription)
   </div>`;
 }
 
-function renderFigure(chart: ReportChart, remarks: readonly string[]): Markup {
-  const legends = chart.panes.map(({ traces }) => {
+function renderCharts({ chart, closeUp }: ReportFigure): MarkupValue {
+  if (closeUp === null) return renderChartSvg(chart);
+  return markup`<div class="charts">
+    <div><h3>Whole record</h3>${renderChartSvg(chart)}</div>
+    <div><h3>Close-up of the fault</h3>${renderChartSvg(closeUp)}</div>
+  </div>`;
+}
+
+function renderFigure(figure: ReportFigure, remarks: readonly string[]): Markup {
+  const legends = figure.chart.panes.map(({ traces }) => {
     const entries = traces.map(
       ({ name, color, range }) =>
         markup`<p><span class="swatch" style="color: ${color}"></span><strong>${name}</strong> ${range}</p>`,
     );
     return markup`<div class="legend">${entries}</div>`;
   });
-  return markup`<figure>${renderChartSvg(chart)}${legends}<figcaption>${remarks.join(' ')}</figcaption></figure>`;
+  return markup`<figure>${renderCharts(figure)}${legends}<figcaption>${remarks.join(' ')}</figcaption></figure>`;
 }
 
 function renderChecks(checks: readonly string[]): Markup {
@@ -47,11 +55,11 @@ function renderFindingDetails({ checks, evidenceRows }: FindingDescription): Mar
   </div>`;
 }
 
-export function renderGraphSection({ title, at, fileName, finding, chart, remarks }: ReportGraph): Markup {
+export function renderGraphSection({ title, at, fileName, finding, figure, remarks }: ReportGraph): Markup {
   const caption = [fileName, at ? formatDateTimeWithOffset(at) : 'Time not recorded'].filter(Boolean).join(' · ');
   return renderSection(title, caption, [
     finding ? renderFinding(finding) : markup`<p class="secondary">${NO_FINDING_TEXT}</p>`,
-    chart ? renderFigure(chart, remarks) : markup`<p class="secondary">There are no samples to draw.</p>`,
+    figure ? renderFigure(figure, remarks) : markup`<p class="secondary">There are no samples to draw.</p>`,
     finding && renderFindingDetails(finding),
   ]);
 }

@@ -6,6 +6,7 @@ import { formatCount, formatNumber, formatPercent } from '@/ui/formatNumber';
 import { formatDate, formatDateTime } from '@/ui/formatTime';
 
 import { describeEventValues } from '../../logs/eventValues';
+import { formatHour } from '../../logs/formatHour';
 import { getEventName } from '../../logs/logItems';
 import { formatList } from '../../settings/formatSetting';
 import type { ReportContent, ReportLog } from '../reportData';
@@ -55,7 +56,8 @@ function renderHistogram(countsByHour: readonly number[]): Markup {
     const height = Math.ceil((MAX_BAR_HEIGHT_PX * count) / maxCount);
     const bar = markup`<path d="M${x},${HISTOGRAM_BASELINE_PX}v-${height}" stroke="${COLORS.danger}" stroke-width="11"/>
       <text x="${x}" y="${HISTOGRAM_BASELINE_PX - height - 3}" font-size="8">${count}</text>`;
-    const label = markup`<text x="${x}" y="${HISTOGRAM_BASELINE_PX + 14}" font-size="10">${hour}</text>`;
+    const label = markup`<text x="${hour * HOUR_WIDTH_PX}" y="${HISTOGRAM_BASELINE_PX + 14}" font-size="10"
+      text-anchor="start">${formatHour(hour)}</text>`;
     return [count > 0 && bar, hour % HOUR_LABEL_INTERVAL === 0 && label];
   });
   return markup`<figure class="wide">

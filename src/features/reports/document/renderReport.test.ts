@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
+import { getSpan } from '@/chart/page/scale';
+
 import { LOG_CONTENT, STATUS_CONTENT } from '../../../../test/helpers/fileContents';
+import { createStagedRecording, FAULT_STAGES } from '../../../../test/helpers/findings/stagedRecording';
 import { createMotorRecording } from '../../../../test/helpers/motorRecording';
 import { createEvents, createPhaseLossRecording, createReportData } from '../../../../test/helpers/reportData';
 import { createAnalysis } from '../../graphs/analysis';
@@ -30,6 +33,11 @@ function listTags(html) {
 
 function createLog(events, filters = null) {
   return { kind: 'log', device: LOG_CONTENT.device, events, filters };
+}
+
+function createLongPhaseLossRecording() {
+  const [healthyStage, faultStage] = FAULT_STAGES.phase_loss;
+  return createStagedRecording([{ ...healthyStage, durationS: 120 }, faultStage]);
 }
 
 /** Puts `text` in every field that a user, a device or a file supplies. */
@@ -112,11 +120,27 @@ test('draws the finding, its interval, the trip marker and the rated line', () =
   expect(html).toMatch(/<h3>Phase B was open[^]*<rect class="interval"[^]*>Trip<\/text>[^]*>Rated 14\.0\sA<\/text>/);
 });
 
+test('prints a close-up beside a long recording', () => {
+  const graph = createReportGraph(createAnalysis(createLongPhaseLossRecording()), null);
+
+  expect(renderText({ graphs: [graph] })).toMatch(/Whole record.*Close-up of the fault/);
+});
+
+test('the fault fills at least a quarter of its close-up', () => {
+  const { closeUp } = createReportGraph(createAnalysis(createLongPhaseLossRecording()), null).figure;
+
+  expect(getSpan(closeUp.shadedRangeS) / getSpan(closeUp.panes[0].frame.timeRangeS)).toBeGreaterThan(0.25);
+});
+
+test('prints no close-up when the whole recording shows the fault well', () => {
+  expect(renderText()).not.toContain('Close-up');
+});
+
 test('a one-sample peak and dip survive the reduction', () => {
   const recording = createMotorRecording(20_000);
   recording.channels[0].values.set([99, 0.5], 12_345);
 
-  const points = createReportGraph(createAnalysis(recording), null).chart.panes[0].traces[0].runs.flat();
+  const points = createReportGraph(createAnalysis(recording), null).figure.chart.panes[0].traces[0].runs.flat();
 
   expect(points.length).toBeLessThan(700);
   expect([Math.min(...points.map(({ min }) => min)), Math.max(...points.map(({ max }) => max))]).toEqual([0.5, 99]);

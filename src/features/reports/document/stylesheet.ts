@@ -84,6 +84,8 @@ li { margin-bottom: 2px; }
 svg { display: block; width: 100%; height: auto; font-size: 11px; fill: ${COLORS.textSecondary}; }
 svg .label { font-weight: 600; }
 svg .halo { paint-order: stroke; stroke: ${COLORS.surface}; stroke-width: 3px; stroke-linejoin: round; }
+.charts { display: flex; gap: 8px; padding-top: 4px; }
+.charts > div { flex: 1; min-width: 0; }
 .legend { display: flex; flex-wrap: wrap; font-size: 10.5px; }
 .legend p { width: 33.3%; padding-right: 8px; }
 .swatch { display: inline-block; width: 14px; margin-right: 6px; vertical-align: middle; border-top: 3px solid; }
