@@ -120,6 +120,14 @@ test('Stop stays reachable in the list and in the viewer while the motor runs', 
   expect(screen.getByRole('button', { name: /^Stop/ })).toBeEnabled();
 });
 
+test('the header of Saved files names the connected device', async () => {
+  await renderConnectedApp();
+
+  await pressButton('Saved files');
+
+  expect(screen.getByText('Connected device: Well 3 pump')).toBeVisible();
+});
+
 describe('saving', () => {
   test('a full disk gives a clear error, and keeps the readings on screen', async () => {
     const { fileStorage } = await renderConnectedApp();

@@ -257,3 +257,29 @@ describe('graph viewer', () => {
     expect(await waitUntil(() => screen.getByText('This recording has no measured channels.'))).toBeVisible();
   });
 });
+
+test('Retry starts a live graph that the device refused', async () => {
+  const { device } = await renderTripList();
+  device.refuseNextRequest('setLive', 'unknown_command');
+  fireEvent.press(screen.getByRole('radio', { name: 'Live' }));
+  await waitUntil(() => screen.getByText('No live values'));
+
+  await pressButton('Retry');
+  await advanceTime(2000);
+
+  expect(screen.getByText('Latest values')).toBeOnTheScreen();
+});
+
+test('Retry lists the trips after a failed read', async () => {
+  const { device } = await renderConnectedApp();
+  // The settings are read first, with the same command.
+  await advanceTime(5000);
+  device.refuseNextRequest('readRecords', 'not_in_this_state');
+  await openTab('Graphs');
+  await waitUntil(() => screen.getByText('The trips could not be read'));
+
+  await pressButton('Retry');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: LATEST_TRIP_NAME })).toBeOnTheScreen();
+});

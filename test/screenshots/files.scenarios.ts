@@ -68,6 +68,10 @@ test('files: while connected', async ({ page }) => {
   await connectToDevice(page);
   await pressButton(page, 'Saved files');
   await captureState(page, 'files-connected');
+
+  await pressButton(page, 'After contactor change');
+  await page.getByText(/^As saved on/).waitFor();
+  await captureState(page, 'files-viewer-connected');
 });
 
 test('files: empty, and import', async ({ page }) => {

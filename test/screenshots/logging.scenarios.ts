@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { DEFAULT_PASSWORD } from '../../dev/simulator/deviceConfig';
 import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
-import { captureFrozenState, captureState } from './capture';
+import { captureFrozenState, captureState, INPUT_LAYOUT_NAMES } from './capture';
 import { LONG_DEVICE_NAME, replaceDevice } from './replaceDevice';
 
 async function openLogging(page: Page, deviceName?: string) {
@@ -19,14 +19,14 @@ test('logging: idle, edits, start, recording and link lost', async ({ page }) =>
 
   await pressButton(page, /^Interval/);
   await page.getByLabel('Time between records').fill('4000');
-  await captureState(page, 'logging-interval-invalid');
+  await captureState(page, 'logging-interval-invalid', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Time between records').fill('10');
   await pressButton(page, 'Done');
   await page.getByRole('switch', { name: 'Powers' }).first().click();
   await captureState(page, 'logging-edits');
 
   await pressButton(page, 'Start recording');
-  await captureState(page, 'logging-start');
+  await captureState(page, 'logging-start', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Device password').fill(DEFAULT_PASSWORD);
   await page.getByRole('dialog').getByRole('button', { name: 'Start recording' }).click();
   await page.getByText('Recording started').waitFor();

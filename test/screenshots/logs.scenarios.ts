@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
 import { LOG_CONTENT } from '../helpers/fileContents';
-import { captureFrozenState, captureState } from './capture';
+import { captureFrozenState, captureState, INPUT_LAYOUT_NAMES } from './capture';
 import { importSamples } from './importSamples';
 import { replaceDevice } from './replaceDevice';
 
@@ -135,7 +135,7 @@ test('logs: wrong clock and overwritten events', async ({ page }) => {
   await captureState(page, 'logs-clock');
 
   await pressButton(page, 'Set clock');
-  await captureState(page, 'logs-set-clock');
+  await captureState(page, 'logs-set-clock', INPUT_LAYOUT_NAMES);
   await pressButton(page, 'Cancel');
 
   await selectFilter(page, 'Power');

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DEVICE_TYPE_LABELS, type DeviceIdentity } from '@/domain/device';
 import { getEnumLabel } from '@/domain/enumValue';
@@ -13,7 +14,7 @@ export function DeviceCard({ device }: { device: DeviceIdentity }): ReactElement
     device.firmware && `Firmware ${device.firmware}`,
   ];
   return (
-    <Card accessible>
+    <Card accessible style={styles.card}>
       <Text variant="row">{device.name}</Text>
       <Text variant="caption" color="textSecondary">
         {details.filter(Boolean).join(' · ')}
@@ -21,3 +22,5 @@ export function DeviceCard({ device }: { device: DeviceIdentity }): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 2 } });

@@ -23,7 +23,7 @@ interface FileFilterBarProps {
 export function FileFilterBar({ filter, onChange, onStartSelection }: FileFilterBarProps): ReactElement {
   return (
     <View style={styles.bar}>
-      <View style={styles.searchRow}>
+      <View style={[styles.searchRow, onStartSelection && styles.rowWithButton]}>
         <View style={styles.searchField}>
           <SearchField
             placeholder="Name or device"
@@ -50,5 +50,7 @@ export function FileFilterBar({ filter, onChange, onStartSelection }: FileFilter
 const styles = StyleSheet.create({
   bar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   searchRow: { flexDirection: 'row', alignItems: 'center' },
+  // Aligns the icon, not its touch target, with the screen margin.
+  rowWithButton: { marginRight: -SPACING.md },
   searchField: { flex: 1 },
 });

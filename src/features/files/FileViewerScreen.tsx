@@ -17,6 +17,7 @@ import { IconButton } from '@/ui/IconButton';
 import { ProgressBar } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { createStyles, SPACING } from '@/ui/theme';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { AppHeader } from '../dashboard/AppHeader';
 import { goBack } from '../startup/goBack';
@@ -41,6 +42,7 @@ function describeOrigin(file: SavedFile, content: FileContent | null): string {
 
 function FileViewer({ file }: { file: SavedFile }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const state = useFileContent(file);
   const actions = useFileActions({ onDeleted: goBack });
 
@@ -81,7 +83,15 @@ function FileViewer({ file }: { file: SavedFile }): ReactElement {
         onBack={goBack}
         action={
           <View style={styles.headerActions}>
-            <IconButton icon={Share2} label="Share file" color="onHeader" onPress={() => actions.shareFiles([file])} />
+            {/* In a narrow window the title needs the width, and the menu has Share too. */}
+            {!isNarrow && (
+              <IconButton
+                icon={Share2}
+                label="Share file"
+                color="onHeader"
+                onPress={() => actions.shareFiles([file])}
+              />
+            )}
             <IconButton
               icon={EllipsisVertical}
               label="File actions"

@@ -21,7 +21,7 @@ export function FileWarnings({ warnings }: { warnings: readonly string[] }): Rea
     <View style={{ backgroundColor: colors.warningTint }}>
       <Touchable aria-label={title} onPress={() => setIsOpen(true)} style={styles.row}>
         <Icon icon={TONE_ICONS.warning} color="warning" />
-        <Text variant="label" color="warning">
+        <Text variant="label" color="warning" style={styles.title}>
           {title}
         </Text>
         <Icon icon={ChevronRight} color="warning" size={16} />
@@ -39,4 +39,5 @@ export function FileWarnings({ warnings }: { warnings: readonly string[] }): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  title: { flexShrink: 1 },
 });

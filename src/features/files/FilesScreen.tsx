@@ -86,7 +86,7 @@ export function FilesScreen(): ReactElement {
           <EmptyState
             icon={FolderOpen}
             title="No saved files yet"
-            message="Save a status, log or graph from a device, or import files that a colleague sent."
+            message="Save a status, log or graph from a device, or import a colleague’s files."
           >
             <Button label="Import files" icon={FileInput} onPress={importer.startImport} />
           </EmptyState>

@@ -3,9 +3,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { SavedFile } from '@/storage/schema';
-import { Button, BUTTON_ROW_ITEM, ButtonRow } from '@/ui/Button';
+import { Button, ButtonRow } from '@/ui/Button';
 
 import type { FileActions } from './useFileActions';
 
@@ -19,7 +20,7 @@ export function SelectionActions({ files, actions }: SelectionActionsProps): Rea
   const buttonProps = {
     isDisabled: isEmpty,
     accessibilityHint: isEmpty ? 'Select at least one file' : undefined,
-    style: BUTTON_ROW_ITEM,
+    style: styles.button,
   };
   return (
     <ButtonRow>
@@ -44,3 +45,6 @@ export function SelectionActions({ files, actions }: SelectionActionsProps): Rea
     </ButtonRow>
   );
 }
+
+// No minimum width, so that all three share a row where they fit.
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
