@@ -4,7 +4,7 @@ import { openApp, pressButton, runOnSimulator, test } from '../browser/fixtures'
 import { createReportHtml, openDeviceReport } from '../browser/reportDriver';
 import { GRAPH_CONTENT, LOG_CONTENT, SETTINGS_CONTENT } from '../helpers/fileContents';
 import { createStatusContent, CRUSHER } from '../helpers/fileSamples';
-import { captureState } from './capture';
+import { captureState, INPUT_LAYOUT_NAMES } from './capture';
 import { importSamples } from './importSamples';
 
 async function selectAllFiles(page: Page, samplesByFileName) {
@@ -49,7 +49,7 @@ test('report: from files', async ({ page }) => {
   await captureState(page, 'report-selection');
   await pressButton(page, 'Service report');
   await page.getByText('Files in the report').waitFor();
-  await captureState(page, 'report-files');
+  await captureState(page, 'report-files', INPUT_LAYOUT_NAMES);
 
   await createReportHtml(page);
   await page.getByText(/^Saved as/).waitFor();

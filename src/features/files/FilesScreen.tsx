@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,6 +16,7 @@ import { goBack } from '../startup/goBack';
 import { FileFilterBar } from './FileFilterBar';
 import { FileList } from './FileList';
 import { filterFiles, type FileFilter } from './listItems';
+import { NoMatchNotice } from './NoMatchNotice';
 import { SelectionActions } from './SelectionActions';
 import { useFileActions } from './useFileActions';
 import { useFileList } from './useFileList';
@@ -91,14 +91,7 @@ export function FilesScreen(): ReactElement {
             <Button label="Import files" icon={FileInput} onPress={importer.startImport} />
           </EmptyState>
         ) : (
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title="No matching files"
-            message="Try other words or another kind."
-          >
-            <Button label="Show all files" variant="secondary" onPress={() => setFilter(NO_FILTER)} />
-          </EmptyState>
+          <NoMatchNotice onShowAll={() => setFilter(NO_FILTER)} />
         )}
       </ScrollView>
     );

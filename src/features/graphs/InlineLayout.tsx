@@ -5,8 +5,7 @@ import { MAX_CHART_FONT_SCALE } from '@/chart/chartConfig';
 import { Card } from '@/ui/Card';
 import { CONTENT_PADDING } from '@/ui/Screen';
 import { SPACING } from '@/ui/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 // The height that a chart needs at a font scale of 1: its time axis, and each pane with its title.
 const BASE_CHART_HEIGHT = 60;

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useSessionState } from '@/session/SessionContext';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { formatCount } from '@/ui/formatNumber';
+import { Text } from '@/ui/Text';
 import { showError, showSuccess } from '@/ui/toast';
 
 import { DeviceActionSheet } from '../dashboard/DeviceActionSheet';
@@ -74,7 +74,9 @@ export function LoggerActionSheet({
 
   function getMessage(): string | undefined {
     if (action === 'stop') return 'The records stay on the device. The motor is not affected.';
-    return parameters === null ? undefined : describeParameters(parameters);
+    if (!willErase) return undefined;
+    const advice = isRecordingSaved ? 'You have saved it to a file.' : 'Download it first to keep it.';
+    return storedCount === null ? advice : `The device holds ${formatCount(storedCount, 'record')}. ${advice}`;
   }
 
   async function confirm(): Promise<void> {
@@ -99,6 +101,7 @@ export function LoggerActionSheet({
   return (
     <DeviceActionSheet
       title={`${question} ${deviceName}?`}
+      warning={willErase ? 'This erases the previous recording' : undefined}
       message={getMessage()}
       confirmLabel={confirmLabel}
       requiresPassword
@@ -107,17 +110,6 @@ export function LoggerActionSheet({
       onConfirm={confirm}
       onClose={onClose}
     >
-      {willErase && (
-        <Banner
-          title="This erases the previous recording"
-          message={[
-            storedCount !== null && `The device holds ${formatCount(storedCount, 'record')}.`,
-            isRecordingSaved ? 'You have saved it to a file.' : 'Download it first to keep it.',
-          ]
-            .filter(Boolean)
-            .join(' ')}
-        />
-      )}
       {willErase && !isRecordingSaved && (
         <Button
           label="Download first"
@@ -129,6 +121,7 @@ export function LoggerActionSheet({
           }}
         />
       )}
+      {action !== 'stop' && parameters !== null && <Text color="textSecondary">{describeParameters(parameters)}</Text>}
     </DeviceActionSheet>
   );
 }

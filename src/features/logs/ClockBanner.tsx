@@ -28,7 +28,7 @@ export function ClockBanner(): ReactElement {
         <Banner
           icon={Clock}
           title={`Device clock is ${offsetText}`}
-          message="Events and recordings carry its time."
+          message="Its records carry that time."
           action={{ label: 'Set clock', onPress: () => setIsConfirming(true) }}
         />
       )}

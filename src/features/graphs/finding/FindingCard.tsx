@@ -12,8 +12,8 @@ import { IconTile } from '@/ui/IconTile';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
-import { useIsShortWindow } from '../useIsShortWindow';
 import { describeFinding } from './describeFinding';
 import { FindingSheet } from './FindingSheet';
 

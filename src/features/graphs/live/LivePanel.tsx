@@ -13,12 +13,12 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { CONTENT_PADDING } from '@/ui/Screen';
 import { createStyles, SIZES, SPACING } from '@/ui/theme';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import { describeDeviceError } from '../../dashboard/describeDeviceError';
 import { useRatedCurrentA } from '../../settings/SettingsProvider';
 import { FullScreenHeader } from '../FullScreenHeader';
 import { RecordingView, type RecordingViewHandle } from '../RecordingView';
-import { useIsShortWindow } from '../useIsShortWindow';
 import type { LiveCollector, LiveState } from './liveCollector';
 import { useLiveCollector } from './LiveProvider';
 import { useSaveLiveGraph } from './useSaveLiveGraph';
