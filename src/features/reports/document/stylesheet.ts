@@ -86,9 +86,11 @@ svg .label { font-weight: 600; }
 svg .halo { paint-order: stroke; stroke: ${COLORS.surface}; stroke-width: 3px; stroke-linejoin: round; }
 .charts { display: flex; gap: 8px; padding-top: 4px; }
 .charts > div { flex: 1; min-width: 0; }
+figure > :first-child + .legend { margin-top: 8px; }
 .legend { display: flex; flex-wrap: wrap; font-size: 10.5px; }
 .legend p { width: 33.3%; padding-right: 8px; }
 .swatch { display: inline-block; width: 14px; margin-right: 6px; vertical-align: middle; border-top: 3px solid; }
 figcaption { margin-top: 4px; }
+figure + .columns { margin-top: 16px; }
 footer { margin-top: 20px; font-size: 10px; color: ${COLORS.textSecondary}; }
 `;
