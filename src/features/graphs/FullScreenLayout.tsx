@@ -7,7 +7,7 @@ import { useIsSheetCovered } from '@/ui/SheetHost';
 import { createStyles, SPACING } from '@/ui/theme';
 import { ToastSlot } from '@/ui/ToastSlot';
 
-const PANEL_WIDTH = 264;
+const PANEL_WIDTH = 252;
 
 interface FullScreenLayoutProps {
   header: ReactNode;
