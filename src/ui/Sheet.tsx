@@ -19,6 +19,7 @@ import { SHEET_MARGIN, SheetScrollView } from './SheetScrollView';
 import { createStyles, RADII, SPACING } from './theme';
 import { hideToast } from './toast';
 import { ToastSlot } from './ToastSlot';
+import { useIsFooterLocked } from './useIsFooterLocked';
 
 const TRANSITION_MS = 180;
 const MAX_WIDTH = 560;
@@ -64,6 +65,7 @@ function SheetOverlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsSheetCovered();
+  const isFooterLocked = useIsFooterLocked(isCovered);
   const topBar = use(SheetTopBarContext);
   const { fontScale } = useWindowDimensions();
   const [availableHeight, setAvailableHeight] = useState(Infinity);
@@ -112,11 +114,15 @@ function SheetOverlay({
             entering={FadeInDown.duration(TRANSITION_MS)}
             style={[styles.panel, { paddingBottom: insets.bottom + (isCompact ? SPACING.sm : SPACING.lg) }]}
           >
-            {showsTopBar && topBar}
             <ToastSlot isInSheet />
+            {showsTopBar && topBar}
             <SheetHeading title={title} subtitle={subtitle} warning={warning} isCompact={isCompact} />
             {children ? <SheetScrollView>{children}</SheetScrollView> : null}
-            {footer ? <View style={[styles.footer, isCompact && styles.compactFooter]}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, isCompact && styles.compactFooter, isFooterLocked && styles.locked]}>
+                {footer}
+              </View>
+            ) : null}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
@@ -139,5 +145,6 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   footer: { gap: SPACING.md, paddingHorizontal: SHEET_MARGIN, paddingTop: SPACING.md },
+  locked: { pointerEvents: 'none' },
   compactFooter: { gap: SPACING.sm, paddingTop: SPACING.xs },
 }));

@@ -49,6 +49,25 @@ describe('Stop on a sheet', () => {
     expect(screen.getByLabelText('New value')).toHaveDisplayValue('15.5');
   });
 
+  test('does not pass the second tap of a double tap to the sheet below', async () => {
+    await openEditor();
+    await stopMotor();
+
+    await pressButton('Set');
+
+    expect(screen.getByLabelText('New value')).toBeOnTheScreen();
+  });
+
+  test('leaves the sheet below usable', async () => {
+    await openEditor();
+    await stopMotor();
+    await advanceTime(500);
+
+    await pressButton('Set');
+
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
   test('shows the result in the sheet', async () => {
     await openEditor();
 
