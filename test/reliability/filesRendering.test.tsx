@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, pressButton, renderConnectedApp } from '../helpers/renderApp';
+import { advanceTime, pressButton, renderConnectedApp, waitUntil } from '../helpers/renderApp';
 
 const mockOnRender = jest.fn();
 jest.mock('@/features/files/FilesScreen', () => {
@@ -21,6 +21,8 @@ test('Files renders nothing on a status update', async () => {
   await pressButton('Save status');
   act(() => router.push('/files'));
   await advanceTime(1000);
+  // The toast is part of the screen, so its removal is a render.
+  await waitUntil(() => expect(screen.queryByText('Saved to files')).toBeNull());
   expect(screen.getByLabelText(/^Actions for Status/)).toBeOnTheScreen();
   expect(mockOnRender).toHaveBeenCalled();
   mockOnRender.mockClear();
