@@ -11,7 +11,7 @@ import { analyzeRecording } from './analyzeRecording';
 const KIND_COUNT = FAULT_KINDS.length + HEALTHY_KINDS.length;
 
 // The benchmark measures the percentages, on 100 times as many recordings.
-describe.each(['signature', 'circuit'])('on one recording of each kind from the %s model', (modelName) => {
+describe.each(['signature', 'circuit', 'relay'])('on a few recordings from the %s model', (modelName) => {
   let score;
   beforeAll(() => {
     score = scoreFindings(modelName, 50_000, KIND_COUNT);

@@ -163,6 +163,32 @@ describe('cause and effect', () => {
     expect(analyzeStages(stages)).toMatchObject({ cause: 'phase_loss', phase: 'C' });
   });
 
+  test('finds a start on two phases that trips, at a sample rate too low to show an inrush', () => {
+    const options = { ...CURRENTS_ONLY, sampleRateHz: 2, trip: { timeS: 4, cause: null } };
+
+    expect(analyzeStages([STOPPED, { durationS: 2, currentA: [73, 73, 0] }, STOPPED], options).cause).toBe(
+      'phase_loss',
+    );
+  });
+
+  test('finds a long start from its voltage sag and its trip, at a sample rate too low to show an inrush', () => {
+    const options = { ...UNRATED, channelCount: 6, sampleRateHz: 1, trip: { timeS: 12, cause: null } };
+
+    expect(analyzeStages([STOPPED, { ...INRUSH, durationS: 10, voltageV: 220 }], options).cause).toBe('long_start');
+  });
+
+  test('finds a long start whose current falls by a fifth as the motor crawls', () => {
+    const crawl = [84, 80, 76, 72, 68].map((currentA) => ({ ...INRUSH, durationS: 3, currentA }));
+
+    expect(analyzeStages([STOPPED, ...crawl]).cause).toBe('long_start');
+  });
+
+  test('finds an overload without a rated current that begins early in a long recording', () => {
+    const stages = [{ ...RUNNING, durationS: 5 }, { durationS: 110, currentA: 21 }, STOPPED];
+
+    expect(analyzeStages(stages, UNRATED).cause).toBe('overload');
+  });
+
   test('finds a phase loss that began before the recording', () => {
     expect(analyzeStages([{ durationS: 5, currentA: [0, 21, 21] }, STOPPED])).toMatchObject({
       cause: 'phase_loss',
@@ -194,6 +220,15 @@ describe('inconclusive', () => {
     ['voltage_change', [RUNNING, { ...RUNNING, voltageV: 211 }], {}],
     ['voltage_change', [RUNNING, { ...RUNNING, voltageV: 247 }], {}],
     ['light_load', [{ ...RUNNING, currentA: 5, powerFactor: 0.3 }, STOPPED], { trip: { timeS: 10, cause: null } }],
+    ['unexplained_trip', [RUNNING, STOPPED], { trip: { timeS: 10, cause: null } }],
+    [
+      'incomplete_start',
+      [
+        { durationS: 0.1, currentA: 30 },
+        { ...INRUSH, durationS: 8 },
+      ],
+      CURRENTS_ONLY,
+    ],
   ])('gives the reason %s (case %#)', (reason, stages, options) => {
     expect(analyzeStages(stages, options)).toMatchObject({ cause: 'inconclusive', reason });
   });

@@ -23,6 +23,8 @@ const PROBABLE_POWER_RATIO = 0.65;
 const PROBABLE_POWER_TO_CURRENT_RATIO = 0.84;
 /** A pump that draws more than this is moving water. */
 const MAX_DRY_CURRENT_PU = 0.85;
+/** A `probable` drop that is shorter may be a valve that closes before a normal stop. */
+const MIN_PROBABLE_DROP_S = 3;
 const DRY_RUN_PERSISTENCE: Persistence = { finalS: 0.8, finalSampleCount: 3, recoveredS: 20 };
 
 /** A drop earlier than this may be the end of a start. */
@@ -82,7 +84,8 @@ export function detectDryRun(context: RuleContext): RuleResult {
   if (isSoftStop(context, episode)) return null;
 
   const drop = classifyLoadDrop(context, finding.evidence.during);
-  const isDry = drop === 'certain' || (drop === 'probable' && endsInShutdown(context, episode));
+  const isConfirmed = endsInShutdown(context, episode) && getSpanS(episode) >= MIN_PROBABLE_DROP_S;
+  const isDry = drop === 'certain' || (drop === 'probable' && isConfirmed);
   return isDry && !mayBeEndOfStart(context, episode) ? finding : reportInconclusive('load_drop', context, episode);
 }
 

@@ -57,6 +57,18 @@ describe('a start', () => {
     expect(findCause([STOPPED, star, { ...STOPPED, durationS: 0.5 }, RUNNING], { sampleRateHz: 2 })).toBe('none');
   });
 
+  test('is not a long start when a fully loaded motor runs at two thirds of its current in star', () => {
+    const stages = [STOPPED, { durationS: 6, currentA: 21 }, { durationS: 20, currentA: 14 }, STOPPED];
+
+    expect(findCause(stages, CURRENTS_ONLY)).toBe('inconclusive');
+  });
+
+  test('is not a long start when its inrush is one sample between two similar ones', () => {
+    const stages = [STOPPED, ...createRamp([14, 84], 0.1), RUNNING, STOPPED];
+
+    expect(findCause(stages, CURRENTS_ONLY)).toBe('none');
+  });
+
   test('is not an overvoltage when one voltage drops out before it', () => {
     const dropout = { durationS: 0.1, currentA: 0, voltageV: [230, 0, 230] };
 
@@ -71,6 +83,22 @@ test('a voltage that recovers as the current falls is not an overvoltage', () =>
   ];
 
   expect(findCause(stages, { ratedCurrentA: null, channelCount: 6 })).not.toBe('overvoltage');
+});
+
+test('3 s at 110% of the rated current before a stop is not an overload', () => {
+  expect(findCause([RUNNING, { durationS: 3, currentA: 15.4 }, STOPPED])).toBe('none');
+});
+
+test('a rise of 3 s before a stop is not an overload without a rated current', () => {
+  expect(findCause([RUNNING, { durationS: 3, currentA: 19 }, STOPPED], CURRENTS_ONLY)).toBe('inconclusive');
+});
+
+test('a drop to 63% of the current for 2 s before a stop is not a dry run', () => {
+  expect(findCause([RUNNING, { durationS: 2, currentA: 7.9 }, STOPPED], CURRENTS_ONLY)).toBe('inconclusive');
+});
+
+test('a fault recorder’s trigger on a normal stop is not an unexplained trip', () => {
+  expect(findCause([{ ...RUNNING, durationS: 1 }, STOPPED], { trip: { timeS: 1, cause: null } })).toBe('none');
 });
 
 test('a soft stop that steepens is not a dry run', () => {

@@ -14,7 +14,8 @@ export type InconclusiveReason =
   | 'load_rise'
   | 'load_drop'
   | 'light_load'
-  | 'voltage_change';
+  | 'voltage_change'
+  | 'unexplained_trip';
 
 /** The measurements behind a finding. */
 export interface Evidence {

@@ -7,11 +7,15 @@ import {
   type RuleContext,
   type RuleResult,
 } from './rule';
+import { getSpanS, type Segment } from './segments';
 import { isStalled } from './stallRules';
 
 /** 1.1, less a margin for sensor gain. */
 const OVERLOAD_CURRENT_PU = 1.08;
 const OVERLOAD_PERSISTENCE: Persistence = { finalS: 2, finalSampleCount: 3, recoveredS: 20 };
+/** A fully loaded motor reaches this current briefly, so up to it an overload must last `MIN_MARGINAL_OVERLOAD_S`. */
+const MARGINAL_CURRENT_PU = 1.15;
+const MIN_MARGINAL_OVERLOAD_S = 5;
 /** Without a rated current: the rise over the baseline that is an overload, and the rise that may be one. */
 const OVERLOAD_RISE_RATIO = 1.4;
 const POSSIBLE_OVERLOAD_RISE_RATIO = 1.23;
@@ -26,6 +30,10 @@ const UNLOADED_TO_START_RATIO = 1 / 12;
 const LOADED_TO_START_RATIO = 1 / 4;
 /** So may a rise by this ratio, such as that of an unloaded motor from star to delta. */
 const UNLOADED_RISE_RATIO = 2.4;
+
+function isBrief({ run }: RuleContext, episode: readonly Segment[]): boolean {
+  return getSpanS(episode) < MIN_MARGINAL_OVERLOAD_S && !run.endsInTrip;
+}
 
 function detectLoadRise(context: RuleContext): RuleResult {
   const { run, start, baseline } = context;
@@ -51,9 +59,9 @@ function detectLoadRise(context: RuleContext): RuleResult {
   const powerFactorRise = Math.max(1, during.powerFactor / baseline.powerFactor || 1);
   const riseRatio = during.meanCurrentA / baseline.meanCurrentA / powerFactorRise;
   const isConfirmed = Number.isFinite(during.powerFactor) || endsInShutdown(context, episode);
-  return riseRatio >= (isConfirmed ? OVERLOAD_RISE_RATIO : UNCONFIRMED_OVERLOAD_RISE_RATIO) || run.endsInTrip
-    ? finding
-    : reportInconclusive('load_rise', context, episode);
+  const isLarge = riseRatio >= (isConfirmed ? OVERLOAD_RISE_RATIO : UNCONFIRMED_OVERLOAD_RISE_RATIO);
+  const isOverload = run.endsInTrip || (isLarge && !isBrief(context, episode));
+  return isOverload ? finding : reportInconclusive('load_rise', context, episode);
 }
 
 /** The three currents stay above the rated current. */
@@ -65,5 +73,8 @@ export function detectOverload(context: RuleContext): RuleResult {
     OVERLOAD_PERSISTENCE,
     (segment) => segment.meanCurrentA >= OVERLOAD_CURRENT_PU * run.ratedCurrentA && !isStalled(context, segment),
   );
-  return episode && reportFault('overload', context, episode);
+  if (!episode) return null;
+  const finding = reportFault('overload', context, episode);
+  const isMarginal = finding.evidence.during.meanCurrentA < MARGINAL_CURRENT_PU * run.ratedCurrentA;
+  return isMarginal && isBrief(context, episode) ? null : finding;
 }

@@ -91,7 +91,7 @@ export function detectOpenSilentPhase(context: RuleContext): RuleResult {
   const voltageDeviation = Math.abs(voltagesV[phase] / averageOtherPhases(voltagesV, phase) - 1);
   const hasOpenPhaseVoltage = voltageDeviation >= OPEN_PHASE_VOLTAGE_DEVIATION;
 
-  if (start.state === 'stalled') {
+  if (start.state === 'stalled' || (start.state === 'unclear' && run.endsInTrip)) {
     if (getSpanS(run.segments) < MIN_TWO_PHASE_START_S && !isFailedStart(run)) return null;
     const isConducting =
       voltageDeviation < EQUAL_VOLTAGE_DEVIATION && voltagesV[phase] <= CONDUCTING_SAG_RATIO * run.idleVoltageV;

@@ -29,7 +29,9 @@ const MAX_CHANGEOVER_SAMPLE_INTERVAL_S = 1.1;
 const DECAY_RATIO = 0.9;
 const MAX_DECAY_SEGMENT_S = 0.55;
 /** Even the shortest inrush is sampled when the stopped state was last seen at most this long before. */
-const MAX_START_RESOLUTION_S = 0.26;
+const MAX_START_RESOLUTION_S = 0.15;
+/** An inrush rarely fits between samples this far apart, which is enough for a run that ends in a trip. */
+const MAX_TRIPPED_START_RESOLUTION_S = 0.51;
 /** A recording begins in a soft start when each of its first two changes is a rise within these ratios. */
 const MIN_RAMP_RATIO = 1.06;
 const MAX_RAMP_RATIO = 1.4;
@@ -65,9 +67,13 @@ function getMaxCurrentA({ currentsA }: Segment): number {
   return Math.max(currentsA.A, currentsA.B, currentsA.C);
 }
 
+function getMedianCurrentA({ currentsA }: Segment): number {
+  return computeMedian(Object.values(currentsA));
+}
+
 /** Returns the highest phase current; for a single sample, which may be a spike on one phase, the median phase. */
 function getConfirmedCurrentA(segment: Segment): number {
-  return segment.sampleCount > 1 ? getMaxCurrentA(segment) : computeMedian(Object.values(segment.currentsA));
+  return segment.sampleCount > 1 ? getMaxCurrentA(segment) : getMedianCurrentA(segment);
 }
 
 function computeStoppedLimitA(segments: readonly Segment[], peakA: number): number {
@@ -118,6 +124,12 @@ function beginsInRamp([first, second, third]: readonly Segment[]): boolean {
   return !isStep && hasRisen(first, second) && hasRisen(second, third) && !(first.powerFactor >= LOADED_POWER_FACTOR);
 }
 
+/** The first RMS value of a recording that begins as the contactor closes is partway through the rise. */
+function beginsInStep([first, second]: readonly Segment[]): boolean {
+  if (!first || !second || first.sampleCount > 1) return false;
+  return getMedianCurrentA(second) > MAX_RAMP_RATIO * getMedianCurrentA(first);
+}
+
 function trimDecay(segments: readonly Segment[]): Segment[] {
   const getCurrentA = (index: number): number => segments[index]?.meanCurrentA ?? NaN;
   const isDecaying = (index: number): boolean => {
@@ -163,13 +175,13 @@ function groupByStops(segments: readonly Segment[], stoppedLimitA: number): Segm
   return groups;
 }
 
-function isStartResolved({ segments, stopBefore }: SegmentGroup): boolean {
+function isStartResolved({ segments, stopBefore }: SegmentGroup, endsInTrip: boolean): boolean {
   const [first, second] = segments;
   const lastStopped = stopBefore.at(-1);
   if (!lastStopped || !first) return beginsInRamp(segments);
   const sampleIntervalS = (lastStopped.endS - lastStopped.startS) / lastStopped.sampleCount;
   const hasGap = lastStopped.endS < first.startS || first.endS < (second?.startS ?? first.endS);
-  return sampleIntervalS <= MAX_START_RESOLUTION_S && !hasGap;
+  return sampleIntervalS <= (endsInTrip ? MAX_TRIPPED_START_RESOLUTION_S : MAX_START_RESOLUTION_S) && !hasGap;
 }
 
 /** Returns the periods of `segments` in which the motor draws current, in time order. */
@@ -189,16 +201,17 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
   return groups.map((group) => {
     const { stopBefore, stopAfter } = group;
     const runSegments = silentPhase ? group.segments.map((segment) => omitPhase(segment, silentPhase)) : group.segments;
-    const followsStop = stopBefore.length > 0 || beginsInRamp(runSegments);
+    const followsStop = stopBefore.length > 0 || beginsInRamp(runSegments) || beginsInStep(runSegments);
     const endsInStop = stopAfter.length > 0;
+    const endsInTrip = isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN);
     const beforeDecay = endsInStop ? trimDecay(runSegments) : runSegments;
     return {
       segments: beforeDecay,
       decayS: sumDurationS(runSegments.slice(beforeDecay.length)),
       followsStop,
-      isStartResolved: isStartResolved(group),
+      isStartResolved: isStartResolved(group, endsInTrip),
       endsInStop,
-      endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),
+      endsInTrip,
       idleVoltageV: computeMedian(
         (followsStop ? stopBefore : stopAfter).flatMap((idle) => Object.values(idle.voltagesV)),
       ),

@@ -81,7 +81,9 @@ export function* splitIntoSegments(timesS: Float64Array, channels: MotorChannels
     const medianIndexes = [firstIndex];
     for (; isMeasured(index); index++) {
       if (isStep(firstIndex, index)) {
-        const isSpike = isMeasured(index + 1) && !isStep(firstIndex, index + 1);
+        // The inrush of a small pump can be a single sample, after the one in which the current begins to rise.
+        const isInTransient = index === firstIndex + 1 && isStep(firstIndex - 1, firstIndex);
+        const isSpike = !isInTransient && isMeasured(index + 1) && !isStep(firstIndex, index + 1);
         if (isSpike) continue;
         break;
       }

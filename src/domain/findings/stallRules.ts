@@ -9,7 +9,7 @@ import {
   type RuleResult,
 } from './rule';
 import type { Run } from './runs';
-import { getSpanS, sumDurationS } from './segments';
+import { getSpanS, sumDurationS, takeLeading } from './segments';
 import { findFinitePeak } from './statistics';
 import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
 
@@ -33,9 +33,10 @@ const UNBALANCED_INRUSH_PERSISTENCE: Persistence = { finalS: 0.12, finalSampleCo
 const MIN_ABORTED_START_S = 1;
 /** A start that the recording leaves unfinished is normal up to this long. */
 const MAX_NORMAL_START_S = 3;
-/** It has failed after this long, unless its current is below `ACCELERATING_RATIO` of its earlier level. */
+/** It has failed after this long. */
 const MIN_UNFINISHED_START_S = 4;
-const ACCELERATING_RATIO = 0.88;
+/** A motor has accelerated when its current ends below this fraction of that in the first `MAX_NORMAL_START_S`. */
+const ACCELERATED_RATIO = 0.72;
 /** A stalled motor draws a continuous current; a recurring network fault spends part of its time far below its peak. */
 const DIP_TO_PEAK_RATIO = 0.15;
 const MAX_DIP_TIME_RATIO = 0.15;
@@ -64,11 +65,10 @@ function isShortCircuit({ run, baseline }: RuleContext, point: OperatingPoint): 
 
 /** Returns true when the starting current of a stalled `run` lasted too long to be a normal start in progress. */
 export function isFailedStart({ segments, endsInStop, endsInTrip }: Run): boolean {
-  const durationS = getSpanS(segments);
-  if (endsInStop || endsInTrip) return durationS >= MIN_ABORTED_START_S;
-  const earlyCurrentA = summarizePoints(segments.slice(0, Math.ceil(segments.length / 2))).meanCurrentA;
-  const isAccelerating = summarizePoints(segments.slice(-3)).meanCurrentA < ACCELERATING_RATIO * earlyCurrentA;
-  return durationS >= MIN_UNFINISHED_START_S && !isAccelerating;
+  const earlyCurrentA = summarizePoints(takeLeading(segments, MAX_NORMAL_START_S)).meanCurrentA;
+  const hasAccelerated = summarizePoints(segments.slice(-3)).meanCurrentA < ACCELERATED_RATIO * earlyCurrentA;
+  if (hasAccelerated && !endsInTrip) return false;
+  return getSpanS(segments) >= (endsInStop || endsInTrip ? MIN_ABORTED_START_S : MIN_UNFINISHED_START_S);
 }
 
 function isIntermittent({ segments }: Run): boolean {
@@ -86,9 +86,8 @@ export function detectLongStart(context: RuleContext): RuleResult {
     return reportInconclusive('brief_surge', context, run.segments);
   }
   if (isFailedStart(run) && !run.silentPhase) return reportFault('long_start', context, run.segments);
-  if (run.endsInStop || run.endsInTrip) return reportInconclusive('brief_surge', context, run.segments);
-  const isNormalSoFar = getSpanS(run.segments) <= MAX_NORMAL_START_S;
-  return isNormalSoFar ? null : reportInconclusive('incomplete_start', context, run.segments);
+  if (getSpanS(run.segments) > MAX_NORMAL_START_S) return reportInconclusive('incomplete_start', context, run.segments);
+  return run.endsInStop || run.endsInTrip ? reportInconclusive('brief_surge', context, run.segments) : null;
 }
 
 /** The current steps from running to that of a locked rotor. */

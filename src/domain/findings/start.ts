@@ -29,7 +29,7 @@ const MIN_STARTING_CURRENT_PU = 1.5;
 const MIN_INRUSH_RATIO = 3.3;
 /** A recording that joins a soft start shows a later peak of this multiple of its first current. */
 const MIN_LATE_PEAK_RATIO = 1.45;
-/** The voltage sag that shows a starting current, with and without a low power factor to confirm it. */
+/** The voltage sag that shows a starting current, with and without a low power factor or a trip to confirm it. */
 const CONFIRMED_SAG_RATIO = 0.97;
 const UNCONFIRMED_SAG_RATIO = 0.92;
 /** A direct-on-line current reaches this fraction of its level within `MIN_SETTLING_TIME_S`. */
@@ -131,7 +131,8 @@ function classifyConstantRun(run: Run, first: Segment): Start['state'] {
   const nextToStop = run.followsStop ? level : summarizePoints(run.segments.slice(-3));
   const sagRatio = Math.max(meanVoltageV, nextToStop.meanVoltageV) / run.idleVoltageV;
   const isConstant = meanCurrentA >= STEP_ONSET_RATIO * nextToStop.meanCurrentA;
-  const sagLimit = hasLowPowerFactor ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO;
+  const isSagConfirmed = hasLowPowerFactor || (run.followsStop && run.endsInTrip);
+  const sagLimit = isSagConfirmed ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO;
   if (isShort && isConstant && sagRatio <= sagLimit) return 'stalled';
   if (!run.followsStop || !isShort) return 'absent';
   if (!run.isStartResolved) return 'unclear';

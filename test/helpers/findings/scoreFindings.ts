@@ -1,44 +1,53 @@
 import { analyzeRecording } from '@/domain/findings/analyzeRecording';
-import type { Finding } from '@/domain/findings/finding';
-import type { Recording } from '@/domain/recording';
 import { createCircuitModel } from './circuitModel';
-import { createDistributions } from './random';
+import type { LabelledCase } from './labelledCase';
+import { createDistributions, type Random } from './random';
 import { recordScenario } from './recordScenario';
-import { createScenario, FAULT_KINDS, HEALTHY_KINDS, type Scenario } from './scenario';
+import { generateRelayCase } from './relayModel/generateRelayCase';
+import { createScenario, FAULT_KINDS, HEALTHY_KINDS, type MotorModel, type Scenario } from './scenario';
 import { createSignatureModel } from './signatureModel';
-
-const MOTOR_MODELS = { signature: createSignatureModel, circuit: createCircuitModel };
-
-export type MotorModelName = keyof typeof MOTOR_MODELS;
-
-/** The seeds of each outcome. A false alarm, a fault reported for a healthy motor, is also listed as wrong. */
-export type Score = Record<'right' | 'inconclusive' | 'wrong' | 'falseAlarm', number[]>;
 
 const KINDS = [...FAULT_KINDS, ...HEALTHY_KINDS];
 
-export function generateCase(modelName: MotorModelName, seed: number): { scenario: Scenario; recording: Recording } {
+function generateCase(createModel: (scenario: Scenario, random: Random) => MotorModel, seed: number): LabelledCase {
   const random = createDistributions(seed);
   const scenario = createScenario(KINDS[seed % KINDS.length] ?? 'steady', random);
-  return { scenario, recording: recordScenario(scenario, MOTOR_MODELS[modelName](scenario, random), random) };
+  const { expectedCause, phase } = scenario;
+  return {
+    recording: recordScenario(scenario, createModel(scenario, random), random),
+    expectedCause,
+    expectedPhase: expectedCause === 'phase_loss' ? phase : null,
+    isAmbiguous: false,
+  };
 }
 
-function isRight({ expectedCause, phase }: Scenario, finding: Finding | null): boolean {
-  return finding?.cause === expectedCause && (expectedCause !== 'phase_loss' || finding.phase === phase);
-}
+export const GENERATORS = {
+  signature: (seed: number) => generateCase(createSignatureModel, seed),
+  circuit: (seed: number) => generateCase(createCircuitModel, seed),
+  relay: generateRelayCase,
+};
+
+export type MotorModelName = keyof typeof GENERATORS;
+
+/**
+ * The seeds of each outcome. `ambiguous` is an inconclusive finding for a case whose samples do not determine the cause.
+ * A false alarm, a fault reported for a healthy motor, is also listed as wrong.
+ */
+export type Score = Record<'right' | 'ambiguous' | 'inconclusive' | 'wrong' | 'falseAlarm', number[]>;
 
 /** Analyzes `caseCount` generated recordings, with consecutive seeds from `firstSeed`. */
 export function scoreFindings(modelName: MotorModelName, firstSeed: number, caseCount: number): Score {
-  const score: Score = { right: [], inconclusive: [], wrong: [], falseAlarm: [] };
+  const score: Score = { right: [], ambiguous: [], inconclusive: [], wrong: [], falseAlarm: [] };
   for (let seed = firstSeed; seed < firstSeed + caseCount; seed++) {
-    const { scenario, recording } = generateCase(modelName, seed);
+    const { recording, expectedCause, expectedPhase, isAmbiguous } = GENERATORS[modelName](seed);
     const finding = analyzeRecording(recording);
-    if (isRight(scenario, finding)) {
+    if (finding?.cause === expectedCause && finding.phase === expectedPhase) {
       score.right.push(seed);
     } else if (finding?.cause === 'inconclusive') {
-      score.inconclusive.push(seed);
+      score[isAmbiguous ? 'ambiguous' : 'inconclusive'].push(seed);
     } else {
       score.wrong.push(seed);
-      if (scenario.expectedCause === 'none') score.falseAlarm.push(seed);
+      if (expectedCause === 'none') score.falseAlarm.push(seed);
     }
   }
   return score;

@@ -88,4 +88,8 @@ export const INCONCLUSIVE_CHECKS: Record<InconclusiveReason, readonly string[]> 
     'The voltage, against the motor’s nameplate.',
     'Whether a large load or a transformer tap switched at that time.',
   ],
+  unexplained_trip: [
+    'The current and the voltage, against the motor’s nameplate.',
+    'The event log, and the setting of the function that tripped.',
+  ],
 };

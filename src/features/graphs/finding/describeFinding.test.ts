@@ -1,6 +1,6 @@
 import { analyzeRecording } from '@/domain/findings/analyzeRecording';
 
-import { generateCase } from '../../../../test/helpers/findings/scoreFindings';
+import { GENERATORS } from '../../../../test/helpers/findings/scoreFindings';
 import {
   createStagedRecording,
   FAULT_STAGES,
@@ -88,7 +88,7 @@ test('lists only measured quantities as evidence', () => {
 
 test('prints no undefined value for generated recordings', () => {
   const texts = Array.from({ length: 51 }, (_, seed) => {
-    const { title, summary } = describeFinding(analyzeRecording(generateCase('signature', seed).recording), null);
+    const { title, summary } = describeFinding(analyzeRecording(GENERATORS.signature(seed).recording), null);
     return `${title} ${summary}`;
   });
 

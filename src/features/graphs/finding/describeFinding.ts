@@ -4,13 +4,11 @@ import { TRIP_CAUSE_LABELS, type TripCause } from '@/domain/tripCause';
 import type { Tone } from '@/ui/theme';
 
 import { DEVICE_CAUSES, FAULT_CHECKS, INCONCLUSIVE_CHECKS } from './checklists';
-import { getFindingText } from './findingTexts';
+import { getFindingText, NO_FAULT_BEFORE_TRIP } from './findingTexts';
 import { formatEvidenceRows, type EvidenceRow } from './formatEvidence';
 
 export const ISOLATION_WARNING = 'Isolate and lock out first. Stop and Block are not isolation.';
 
-const NO_FAULT_BEFORE_TRIP =
-  'The recorded values look normal. The cause may lie before the recording, or in a setting.';
 const SHORT_CIRCUIT_SUMMARY = 'A short circuit is too brief to confirm from this graph.';
 const INVISIBLE_CAUSE_SUMMARY =
   'This cause does not show in RMS currents and voltages, so the graph cannot confirm it.';

@@ -10,6 +10,9 @@ interface FindingText {
   summary: string;
 }
 
+export const NO_FAULT_BEFORE_TRIP =
+  'The recorded values look normal. The cause may lie before the recording, or in a setting.';
+
 /** Above this voltage unbalance, the supply explains a current unbalance. */
 const SUPPLY_UNBALANCE_PCT = 1.5;
 
@@ -138,6 +141,8 @@ function explainInconclusive({ reason, evidence }: InconclusiveFinding): string 
       return `${current}This could be a dry run or a normal change of load.`;
     case 'light_load':
       return `${current}A pump that is dry from the start looks the same as an unloaded motor.`;
+    case 'unexplained_trip':
+      return current + NO_FAULT_BEFORE_TRIP;
     case 'voltage_change': {
       const voltage = evidence ? describeChange(evidence, (point) => point.meanVoltageV, formatVoltage) : 'changed';
       return `The voltage ${voltage}. This may still be within the supply’s tolerance.`;
