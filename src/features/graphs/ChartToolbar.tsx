@@ -88,8 +88,10 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
   const { heading, hasSecondCursor, onToggleSecondCursor, zoomAction, onViewChange, onEnterFullScreen } = props;
   const { nextView } = zoomAction;
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(Infinity);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState(Infinity);
+  // The window limits the width until the next layout measures it.
+  const width = Math.min(measuredWidth, windowWidth - 2 * SPACING.lg);
   const buttonCount = onEnterFullScreen ? 3 : 2;
   const isStacked = width - buttonCount * SIZES.touchTarget < MIN_TITLE_WIDTH * fontScale;
   const caption = heading.caption !== null && (
@@ -98,7 +100,7 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
     </Text>
   );
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}>
       <View style={isStacked ? styles.stack : styles.row}>
         <View style={!isStacked && styles.title}>
           <Text variant="bodyStrong" isTabular>
