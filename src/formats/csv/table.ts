@@ -14,6 +14,8 @@ export interface Row {
 }
 
 const MAX_ROW_LENGTH = 1024 * 1024;
+/** The last chunk can be as short as one character, so the last rows are in the last two. */
+const END_CHUNK_COUNT = 2;
 
 /** The text of a CSV file, read as a header and data rows. Rows are parsed chunk by chunk and never all held at once. */
 export class Table {
@@ -39,7 +41,7 @@ export class Table {
 
   /** Returns true when `text`, which is shorter than a chunk, is the very end of the file. */
   endsWith(text: string): boolean {
-    return this.text.chunks.slice(-2).join('').endsWith(text);
+    return this.text.chunks.slice(-END_CHUNK_COUNT).join('').endsWith(text);
   }
 
   findHeader(column: Column): Header | null {
@@ -62,17 +64,27 @@ export class Table {
 
   /**
    * Passes the non-empty data rows to `visitRows` in batches, with the text that contains them, until it returns a
-   * value, which is the result.
+   * value, which is the result. `consumeRows` is first offered the text of each batch, except at the end of the file.
+   * It returns the number of rows if it has read them itself, and otherwise 0.
    */
   async scanRows<Result>(
     checkpoint: Checkpoint,
     visitRows: (rows: Row[], text: string) => Result | void,
+    consumeRows: (text: string) => number = () => 0,
   ): Promise<Result | null> {
     const { chunks } = this.text;
     let firstRowNumber = 1;
     let pendingText = '';
     for (const [index, chunk] of chunks.entries()) {
       const text = pendingText + chunk;
+      const end = text.lastIndexOf(this.layout.newline);
+      const consumedRowCount = end > 0 && index < chunks.length - END_CHUNK_COUNT ? consumeRows(text.slice(0, end)) : 0;
+      if (consumedRowCount > 0) {
+        firstRowNumber += consumedRowCount;
+        pendingText = text.slice(end + 1);
+        await checkpoint((index + 1) / chunks.length);
+        continue;
+      }
       const { cellRows, remainder } = this.parseRows(text, index === chunks.length - 1, firstRowNumber);
       const result = visitRows(this.selectDataRows(cellRows, firstRowNumber), text);
       if (result !== undefined) return result as Result;
