@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenSheetCount } from './SheetHost';
 import { createStyles, SIZES, SPACING } from './theme';
-import { ToastSlot } from './ToastSlot';
+import { ToastBar } from './ToastBar';
 
 /** The margins of screen content. Pass it as `contentContainerStyle` to a list in a screen that does not scroll. */
 export const CONTENT_PADDING = {
@@ -26,9 +27,58 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** A separate component, so that a change of focus does not render the whole screen. */
-function ScreenToastSlot({ bottomInset }: { bottomInset: number }): ReactElement | null {
-  return useIsFocused() ? <ToastSlot bottomInset={bottomInset} /> : null;
+interface BodyProps {
+  insetStyle: { paddingLeft: number; paddingRight: number; paddingBottom: number };
+  children: ReactNode;
+}
+
+/** A separate component, so that a change of focus or of the open sheets does not render the whole screen. */
+function ScreenToast({ bottomInset }: { bottomInset: number }): ReactElement | null {
+  const isFocused = useIsFocused();
+  const sheetCount = useOpenSheetCount();
+  return isFocused && sheetCount === 0 ? <ToastBar bottomInset={bottomInset} /> : null;
+}
+
+/**
+ * A toast overlays the bottom, and the content gets padding to scroll above it. The padding outlasts the toast: its
+ * removal would move scrolled content, and put another control under the user's finger.
+ */
+function ScrollingBody({ insetStyle, children }: BodyProps): ReactElement {
+  const styles = useStyles();
+  const [maxToastHeight, setMaxToastHeight] = useState(0);
+  const paddingBottom = Math.max(insetStyle.paddingBottom, maxToastHeight);
+  return (
+    <View style={styles.fill}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={[styles.grow, insetStyle, { paddingBottom }]}
+      >
+        <View style={[styles.grow, styles.scrollContent, styles.limitedWidth]}>{children}</View>
+      </KeyboardAwareScrollView>
+      <View
+        onLayout={({ nativeEvent }) => setMaxToastHeight(Math.max(maxToastHeight, nativeEvent.layout.height))}
+        style={styles.toastOverlay}
+      >
+        <ScreenToast bottomInset={insetStyle.paddingBottom} />
+      </View>
+    </View>
+  );
+}
+
+/** A toast takes its height from the content, which this component cannot scroll above it. */
+function FixedBody({ insetStyle, children }: BodyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <View style={[styles.fill, insetStyle]}>
+        <View style={[styles.fill, styles.limitedWidth]}>{children}</View>
+      </View>
+      <ScreenToast bottomInset={insetStyle.paddingBottom} />
+    </KeyboardAvoidingView>
+  );
 }
 
 /** Handles the background, the safe areas, the keyboard, toasts and the content width on tablets. */
@@ -36,28 +86,11 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const bodyInsets = { ...sideInsets, paddingBottom: footer ? 0 : insets.bottom };
+  const Body = isScrollable ? ScrollingBody : FixedBody;
   return (
     <View style={styles.screen}>
       {header}
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={[styles.grow, bodyInsets]}
-        >
-          <View style={[styles.grow, styles.scrollContent, styles.limitedWidth]}>{children}</View>
-        </KeyboardAwareScrollView>
-      ) : (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-          <View style={[styles.fill, bodyInsets]}>
-            <View style={[styles.fill, styles.limitedWidth]}>{children}</View>
-          </View>
-        </KeyboardAvoidingView>
-      )}
-      <ScreenToastSlot bottomInset={bodyInsets.paddingBottom} />
+      <Body insetStyle={{ ...sideInsets, paddingBottom: footer ? 0 : insets.bottom }}>{children}</Body>
       {footer ? (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
           <View style={[styles.footerContent, styles.limitedWidth]}>{footer}</View>
@@ -79,6 +112,7 @@ const useStyles = createStyles(({ colors }) => ({
   grow: { flexGrow: 1 },
   limitedWidth: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
   scrollContent: { ...CONTENT_PADDING, gap: SPACING.md },
+  toastOverlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

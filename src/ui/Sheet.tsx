@@ -13,13 +13,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { SheetHeading, type SheetHeadingProps } from './SheetHeading';
 import { SheetTopBarContext, useIsSheetCovered } from './SheetHost';
 import { SHEET_MARGIN, SheetScrollView } from './SheetScrollView';
 import { createStyles, RADII, SPACING } from './theme';
 import { hideToast } from './toast';
-import { ToastSlot } from './ToastSlot';
-import { useIsFooterLocked } from './useIsFooterLocked';
+import { ToastBar } from './ToastBar';
 
 const TRANSITION_MS = 180;
 const MAX_WIDTH = 560;
@@ -65,7 +65,6 @@ function SheetOverlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsSheetCovered();
-  const isFooterLocked = useIsFooterLocked(isCovered);
   const topBar = use(SheetTopBarContext);
   const { fontScale } = useWindowDimensions();
   const [availableHeight, setAvailableHeight] = useState(Infinity);
@@ -100,39 +99,36 @@ function SheetOverlay({
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
-        <Pressable role="button" aria-label="Dismiss" onPress={handleBackdropPress} style={styles.backdropTarget} />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, which the panel already includes.
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}
+        style={[styles.fill, { paddingTop: insets.top + SPACING.xs }]}
       >
+        <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <Pressable role="button" aria-label="Dismiss" onPress={handleBackdropPress} style={styles.fill} />
+        </Animated.View>
         <View onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)} style={styles.container}>
           <Animated.View
             entering={FadeInDown.duration(TRANSITION_MS)}
             style={[styles.panel, { paddingBottom: insets.bottom + (isCompact ? SPACING.sm : SPACING.lg) }]}
           >
-            <ToastSlot isInSheet />
+            {!isCovered && <ToastBar isInSheet />}
             {showsTopBar && topBar}
             <SheetHeading title={title} subtitle={subtitle} warning={warning} isCompact={isCompact} />
             {children ? <SheetScrollView>{children}</SheetScrollView> : null}
-            {footer ? (
-              <View style={[styles.footer, isCompact && styles.compactFooter, isFooterLocked && styles.locked]}>
-                {footer}
-              </View>
-            ) : null}
+            {footer ? <View style={[styles.footer, isCompact && styles.compactFooter]}>{footer}</View> : null}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapBlocker isCovered={isCovered} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  backdropTarget: { flex: 1 },
+  fill: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
@@ -145,6 +141,5 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   footer: { gap: SPACING.md, paddingHorizontal: SHEET_MARGIN, paddingTop: SPACING.md },
-  locked: { pointerEvents: 'none' },
   compactFooter: { gap: SPACING.sm, paddingTop: SPACING.xs },
 }));

@@ -36,20 +36,16 @@ export function SheetHost({ topBar, children }: SheetHostProps): ReactElement {
   );
 }
 
-function useSheetStack(): SheetStack {
-  const stack = use(SheetStackContext);
-  if (stack === null) throw new Error('the sheet stack was read outside SheetHost');
-  return stack;
-}
-
-/** Returns the number of sheets that `useIsSheetCovered` has registered. */
+/** Returns the number of sheets that `useIsSheetCovered` has registered. It is 0 outside `SheetHost`. */
 export function useOpenSheetCount(): number {
-  return useSheetStack().sheetIds.length;
+  return use(SheetStackContext)?.sheetIds.length ?? 0;
 }
 
 /** Registers a sheet while it is mounted. Returns true while a later sheet covers it. */
 export function useIsSheetCovered(): boolean {
-  const { sheetIds, setSheetIds } = useSheetStack();
+  const stack = use(SheetStackContext);
+  if (stack === null) throw new Error('useIsSheetCovered was called outside SheetHost');
+  const { sheetIds, setSheetIds } = stack;
   const sheetId = useId();
 
   useEffect(() => {

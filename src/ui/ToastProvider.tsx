@@ -3,33 +3,21 @@ import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toas
 
 import type { ToastType } from './toast';
 
-interface Slot {
-  id: string;
-  isInSheet: boolean;
-}
+/** The visible toast, or null. */
+export const ToastContext = createContext<ToastShowParams | null>(null);
 
-interface ToastState {
-  toast: ToastShowParams | null;
-  activeSlotId: string | undefined;
-  setSlots: (update: (slots: readonly Slot[]) => readonly Slot[]) => void;
-}
-
-export const ToastContext = createContext<ToastState | null>(null);
-
-/** The library times a toast, and `ToastSlot` draws it. The library's own overlay would cover controls. */
+/** The library times a toast, and `ToastBar` draws it. The library's own overlay would cover footers and sheets. */
 const EMPTY_TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
   success: () => null,
   error: () => null,
   info: () => null,
 };
 
-/** Sends `showSuccess`, `showError` and `showInfo` to the top sheet's `ToastSlot`, or else to the focused screen's. */
+/** Provides the toast of `showSuccess`, `showError` and `showInfo` to the top sheet, or else to the focused screen. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastShowParams | null>(null);
-  const [slots, setSlots] = useState<readonly Slot[]>([]);
-  const activeSlot = slots.filter(({ isInSheet }) => isInSheet).at(-1) ?? slots.at(-1);
   return (
-    <ToastContext value={{ toast, activeSlotId: activeSlot?.id, setSlots }}>
+    <ToastContext value={toast}>
       {children}
       <Toast config={EMPTY_TOAST_CONFIG} onShow={setToast} onHide={() => setToast(null)} />
     </ToastContext>

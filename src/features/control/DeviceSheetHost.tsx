@@ -1,8 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { DeviceStateBadge } from '@/features/dashboard/DeviceStateBadge';
-import { getControlDisabledReason } from '@/session/controlAvailability';
 import type { Session } from '@/session/session';
 import { SessionContext, useSessionState } from '@/session/SessionContext';
 import { useActiveSession } from '@/session/SessionManagerProvider';
@@ -11,7 +10,7 @@ import { SHEET_MARGIN } from '@/ui/SheetScrollView';
 import { createStyles, SPACING } from '@/ui/theme';
 
 import { ControlSheet } from './ControlSheet';
-import { StopButton } from './HeaderStopButton';
+import { ConfirmStopContext, HeaderStopButton, useIsStopEnabled } from './HeaderStopButton';
 
 interface StopConfirmation {
   session: Session;
@@ -19,46 +18,48 @@ interface StopConfirmation {
   key: number;
 }
 
-function StopBar({ onStop }: { onStop: () => void }): ReactElement | null {
+function StopBar(): ReactElement | null {
   const styles = useStyles();
   const deviceState = useSessionState((state) => state.status?.deviceState ?? null);
-  const isStopEnabled = useSessionState((state) => getControlDisabledReason(state, 'stop') === null);
+  const isStopEnabled = useIsStopEnabled();
   if (!isStopEnabled) return null;
   return (
     <View style={styles.bar}>
       <DeviceStateBadge deviceState={deviceState} />
-      <StopButton onPress={onStop} />
+      <HeaderStopButton />
     </View>
   );
 }
 
 /**
- * A `SheetHost` that repeats the header's Stop on top of each sheet. The confirmation belongs to this component, so
- * the sheet below keeps its typed text, and can close without closing the confirmation.
+ * A `SheetHost` that repeats the header's Stop on top of each sheet. The confirmation of both belongs to this
+ * component, so it stays open when the header or the sheet that opened it unmounts.
  */
 export function DeviceSheetHost({ children }: { children: ReactNode }): ReactElement {
   const session = useActiveSession();
   const [confirmation, setConfirmation] = useState<StopConfirmation | null>(null);
 
-  function openConfirmation(activeSession: Session): void {
+  const confirmStop = useCallback((activeSession: Session) => {
     Keyboard.dismiss();
-    setConfirmation({ session: activeSession, key: (confirmation?.key ?? 0) + 1 });
-  }
+    setConfirmation((previous) => ({ session: activeSession, key: (previous?.key ?? 0) + 1 }));
+  }, []);
 
   const topBar = session && (
     <SessionContext value={session}>
-      <StopBar onStop={() => openConfirmation(session)} />
+      <StopBar />
     </SessionContext>
   );
   return (
-    <SheetHost topBar={topBar}>
-      {children}
-      {confirmation?.session === session && (
-        <SessionContext value={session}>
-          <ControlSheet key={confirmation.key} action="stop" onClose={() => setConfirmation(null)} />
-        </SessionContext>
-      )}
-    </SheetHost>
+    <ConfirmStopContext value={confirmStop}>
+      <SheetHost topBar={topBar}>
+        {children}
+        {confirmation?.session === session && (
+          <SessionContext value={session}>
+            <ControlSheet key={confirmation.key} action="stop" onClose={() => setConfirmation(null)} />
+          </SessionContext>
+        )}
+      </SheetHost>
+    </ConfirmStopContext>
   );
 }
 

@@ -1,33 +1,33 @@
 import Square from 'lucide-react-native/icons/square';
-import { useState, type ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 
 import { getControlDisabledReason } from '@/session/controlAvailability';
-import { useSessionState } from '@/session/SessionContext';
+import type { Session } from '@/session/session';
+import { useSession, useSessionState } from '@/session/SessionContext';
 import { HeaderButton } from '@/ui/Header';
 
-import { ControlSheet } from './ControlSheet';
+/** Opens the confirmation of Stop. `DeviceSheetHost` provides it. */
+export const ConfirmStopContext = createContext<((session: Session) => void) | null>(null);
 
-export function StopButton({ onPress }: { onPress: () => void }): ReactElement {
+export function useIsStopEnabled(): boolean {
+  return useSessionState((state) => getControlDisabledReason(state, 'stop') === null);
+}
+
+/** Shown whenever Stop can be sent. */
+export function HeaderStopButton(): ReactElement | null {
+  const session = useSession();
   const deviceName = useSessionState((state) => state.info.name);
+  const isEnabled = useIsStopEnabled();
+  const confirmStop = use(ConfirmStopContext);
+  if (confirmStop === null) throw new Error('HeaderStopButton was rendered outside DeviceSheetHost');
+  if (!isEnabled) return null;
   return (
     <HeaderButton
       label="Stop"
       accessibilityLabel={`Stop ${deviceName}`}
       icon={Square}
       variant="danger"
-      onPress={onPress}
+      onPress={() => confirmStop(session)}
     />
-  );
-}
-
-/** Shown whenever Stop can be sent. */
-export function HeaderStopButton(): ReactElement {
-  const isEnabled = useSessionState((state) => getControlDisabledReason(state, 'stop') === null);
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      {isEnabled && <StopButton onPress={() => setIsConfirming(true)} />}
-      {isConfirming && <ControlSheet action="stop" onClose={() => setIsConfirming(false)} />}
-    </>
   );
 }

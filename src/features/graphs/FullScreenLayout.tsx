@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSheetCovered } from '@/ui/SheetHost';
 import { createStyles, SPACING } from '@/ui/theme';
-import { ToastSlot } from '@/ui/ToastSlot';
+import { ToastBar } from '@/ui/ToastBar';
 
 const PANEL_WIDTH = 252;
 
@@ -60,7 +60,7 @@ function FullScreenOverlay({ header, chart, panel, onExit }: FullScreenLayoutPro
           {panel}
         </ScrollView>
       </View>
-      <ToastSlot bottomInset={insets.bottom} />
+      {!isCovered && <ToastBar bottomInset={insets.bottom} />}
     </View>
   );
 }

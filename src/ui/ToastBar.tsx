@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useId, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,33 +13,25 @@ import { Touchable } from './Touchable';
 
 const TOAST_TONES: Record<string, Tone> = { success: 'success', error: 'danger', info: 'accent' };
 
-interface ToastSlotProps {
+interface ToastBarProps {
   isInSheet?: boolean;
   /** The safe-area inset below the toast, where nothing else follows it. */
   bottomInset?: number;
 }
 
-/** Shows the current toast as a bar that takes its own height in the layout, so that it covers no control. */
-export function ToastSlot({ isInSheet = false, bottomInset = 0 }: ToastSlotProps): ReactElement | null {
+/** Shows the current toast, if there is one. Only the top sheet or the focused screen may mount it. */
+export function ToastBar({ isInSheet = false, bottomInset = 0 }: ToastBarProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const id = useId();
-  // The context is null on the screen that replaces the app after a failure.
-  const { toast, activeSlotId, setSlots } = use(ToastContext) ?? {};
+  const toast = use(ToastContext);
 
-  useEffect(() => {
-    setSlots?.((slots) => [...slots, { id, isInSheet }]);
-    return () => setSlots?.((slots) => slots.filter((slot) => slot.id !== id));
-  }, [setSlots, id, isInSheet]);
-
-  const visibleToast = activeSlotId === id ? toast : null;
   useEffect(() => {
     // A sheet moves above the keyboard, but the bottom of a screen stays behind it.
-    if (visibleToast && !isInSheet) Keyboard.dismiss();
-  }, [visibleToast, isInSheet]);
+    if (toast && !isInSheet) Keyboard.dismiss();
+  }, [toast, isInSheet]);
 
-  if (!visibleToast) return null;
-  const tone = TOAST_TONES[visibleToast.type ?? 'info'] ?? 'accent';
+  if (toast === null) return null;
+  const tone = TOAST_TONES[toast.type ?? 'info'] ?? 'accent';
   const screenInsets = { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: bottomInset };
   return (
     <Touchable
@@ -52,11 +44,11 @@ export function ToastSlot({ isInSheet = false, bottomInset = 0 }: ToastSlotProps
         <Icon icon={TONE_ICONS[tone]} color={TONE_COLORS[tone].solid} size={22} />
         <View style={styles.labels}>
           <Text variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {visibleToast.text1}
+            {toast.text1}
           </Text>
-          {visibleToast.text2 !== undefined && (
+          {toast.text2 !== undefined && (
             <Text variant="caption" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {visibleToast.text2}
+              {toast.text2}
             </Text>
           )}
         </View>
