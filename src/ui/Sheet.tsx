@@ -25,6 +25,8 @@ const TRANSITION_MS = 180;
 const MAX_WIDTH = 560;
 /** With less height than this above the keyboard, in points at the default text size, the sheet is compact. */
 const MIN_REGULAR_HEIGHT = 480;
+/** With less height than this, a warning needs the height of the subtitle. */
+const MIN_HEIGHT_WITH_SUBTITLE = 310;
 
 export interface SheetProps extends Omit<SheetHeadingProps, 'isCompact'> {
   /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
@@ -69,6 +71,7 @@ function SheetOverlay({
   const { fontScale } = useWindowDimensions();
   const [availableHeight, setAvailableHeight] = useState(Infinity);
   const isCompact = availableHeight / fontScale < MIN_REGULAR_HEIGHT;
+  const showsSubtitle = !warning || availableHeight / fontScale >= MIN_HEIGHT_WITH_SUBTITLE;
 
   const handleOpen = useEffectEvent(() => {
     hideToast();
@@ -115,7 +118,12 @@ function SheetOverlay({
           >
             {!isCovered && <ToastBar isInSheet />}
             {showsTopBar && topBar}
-            <SheetHeading title={title} subtitle={subtitle} warning={warning} isCompact={isCompact} />
+            <SheetHeading
+              title={title}
+              subtitle={showsSubtitle ? subtitle : undefined}
+              warning={warning}
+              isCompact={isCompact}
+            />
             {children ? <SheetScrollView>{children}</SheetScrollView> : null}
             {footer ? <View style={[styles.footer, isCompact && styles.compactFooter]}>{footer}</View> : null}
           </Animated.View>

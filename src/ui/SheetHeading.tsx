@@ -19,7 +19,6 @@ export interface SheetHeadingProps {
 /** Stays above a sheet's scrolling content. It scrolls by itself only when the content has no height left to give. */
 export function SheetHeading({ title, subtitle, warning, isCompact }: SheetHeadingProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
-  const showsSubtitle = subtitle !== undefined && !(isCompact && warning);
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -30,7 +29,7 @@ export function SheetHeading({ title, subtitle, warning, isCompact }: SheetHeadi
         <Text role="heading" variant={isCompact || isNarrow ? 'row' : 'title'}>
           {title}
         </Text>
-        {showsSubtitle && (
+        {subtitle !== undefined && (
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>

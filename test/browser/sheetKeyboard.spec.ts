@@ -37,7 +37,7 @@ test('a confirmation keeps its title and its warning above the keyboard', async 
   await expect(page.getByText(/^The motor may start when/)).toBeInViewport({ ratio: 1 });
 });
 
-test('a review with two warnings shows the password field and Stop without scrolling', async ({ page }) => {
+test('a review with two risks shows its warning, the password field and Stop without scrolling', async ({ page }) => {
   await openApp(page);
   await connectToDevice(page);
   await openTab(page, 'Settings');
@@ -52,5 +52,17 @@ test('a review with two warnings shows the password field and Stop without scrol
   await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
 
   await expect(page.getByLabel('Device password')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^This switches a protection off/)).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Stop Well 3 pump')).toBeInViewport({ ratio: 1 });
+});
+
+test("a confirmation with a warning shows the device's serial number in landscape", async ({ page }) => {
+  await openApp(page);
+  await connectToDevice(page);
+  await openTab(page, 'Control');
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await pressButton(page, 'Block');
+
+  await expect(page.getByText(/^Serial /)).toBeInViewport({ ratio: 1 });
 });
