@@ -101,6 +101,18 @@ test('shows no data, and no link loss, on return from the background', async () 
   expect(screen.queryByText('Link lost')).toBeNull();
 });
 
+test('sends no request in the background', async () => {
+  const { device } = await renderConnectedApp();
+  await advanceTime(2000);
+  await setAppState('background');
+  await advanceTime(500);
+  const expectedRequestCount = device.requests.length;
+
+  await advanceTime(10_000);
+
+  expect(device.requests).toHaveLength(expectedRequestCount);
+});
+
 test('disconnects when the user leaves the device', async () => {
   const { simulator } = await renderConnectedApp();
 

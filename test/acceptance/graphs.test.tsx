@@ -6,11 +6,12 @@ import { decodeSampleChunk } from '@/chart/sampleChunk';
 import { readComtrade } from '@/formats/comtrade/readComtrade';
 import { TRIPS_TABLE } from '@/protocol/tables';
 
-import { createCfg } from '../helpers/comtradeFixtures';
+import { createAsciiDat, createCfg } from '../helpers/comtradeFixtures';
 import { createGraphContent } from '../helpers/fileSamples';
 import { createMotorRecording } from '../helpers/motorRecording';
 import { advanceTime, openTab, pressButton, renderConnectedApp, setAppState, waitUntil } from '../helpers/renderApp';
 import { renderFiles } from '../helpers/renderFiles';
+import { createPhaseLossRecording } from '../helpers/reportData';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 
@@ -45,6 +46,25 @@ function listSentTimes(chartHost) {
     .flatMap(({ chunk }) => [...decodeSampleChunk(chunk, channelCount).timesS]);
 }
 
+/** Opens 2 s of three 50 Hz currents of 100 A RMS, in which phase B opens at 1 s. */
+async function renderPhaseLossWaveform() {
+  const rows = Array.from({ length: 2000 }, (_, timeMs) => {
+    const amplitudesA = timeMs < 1000 ? [141, 141, 141] : [245, 0, 245];
+    const currentsA = amplitudesA.map((amplitudeA, phaseIndex) =>
+      Math.round(amplitudeA * Math.sin(2 * Math.PI * (timeMs / 20 - phaseIndex / 3))),
+    );
+    return [timeMs * 1000, ...currentsA];
+  });
+  const analog = ['A', 'B', 'C'].map((phase, index) => `${index + 1},I${phase},${phase},,A,1,0,0,-999,999,1,1,P`);
+  const app = await renderFiles({
+    'Relay.cfg': createCfg({ analog, rates: ['1000,2000'] }),
+    'Relay.dat': createAsciiDat(rows),
+  });
+  await pressButton('Relay');
+  await waitUntil(() => screen.getByRole('radio', { name: 'RMS' }));
+  return app;
+}
+
 async function listExtensions(fileStorage) {
   return (await fileStorage.list()).map((path) => path.split('.').at(-1)).sort();
 }
@@ -70,6 +90,14 @@ describe('pre-trip', () => {
       expect.closeTo(-2, 1),
       expect.closeTo(0, 1),
     ]);
+  });
+
+  test("opens What to check from a trip's finding", async () => {
+    await renderTrip();
+
+    await pressButton(/What to check/);
+
+    expect(screen.getByText(/^Isolate and lock out/)).toBeVisible();
   });
 
   test('saves a trip as a CSV, named by its cause and time', async () => {
@@ -246,6 +274,32 @@ describe('graph viewer', () => {
     const { 'Trial run.cfg': cfg, 'Trial run.dat': dat } = unzipSync(bytes);
     expect(fileName).toBe('Trial run COMTRADE.zip');
     expect((await readComtrade({ cfg, dat })).recording.timesS).toHaveLength(50);
+  });
+
+  test('shows the finding of a COMTRADE waveform', async () => {
+    await renderPhaseLossWaveform();
+
+    expect(screen.getByText(/^Phase B was open/)).toBeVisible();
+  });
+
+  test('draws a COMTRADE waveform as one RMS value a cycle on request', async () => {
+    const { chartHost } = await renderPhaseLossWaveform();
+    chartHost.messages.length = 0;
+
+    fireEvent.press(screen.getByRole('radio', { name: 'RMS' }));
+    await advanceTime(100);
+
+    expect(listSentTimes(chartHost)).toHaveLength(100);
+  });
+
+  test("shows the device's cause beside a finding that differs", async () => {
+    const recording = { ...createPhaseLossRecording(), trip: { timeS: 13, cause: 'overload' } };
+    await renderFiles({ 'Trip.csv': createGraphContent(recording) });
+
+    await pressButton('Trip');
+
+    await waitUntil(() => screen.getByText(/^Phase B was open/));
+    expect(screen.getByText('The device reported: overload.')).toBeVisible();
   });
 
   test('opens a COMTRADE record with no analog channels', async () => {

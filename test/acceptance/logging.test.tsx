@@ -60,6 +60,15 @@ test('shows the state, the memory used and how long the memory lasts', async () 
   expect(screen.getByRole('button', { name: 'Stop recording' })).toBeDisabled();
 });
 
+test('disables Start recording while the link is lost', async () => {
+  const { device } = await openLogging();
+
+  device.setInRange(false);
+  await advanceTime(5000);
+
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
+});
+
 test('refuses an interval above 3600 s', async () => {
   await openLogging();
   await pressButton('Interval: 60 s');

@@ -55,6 +55,28 @@ test('acceptance check 9: Save to file puts a log in Files, with a header and on
   expect(screen.getByRole('button', { name: /^Event log 10 Jan/ })).toBeOnTheScreen();
 });
 
+test('lists the newest event first', async () => {
+  const { device } = await renderConnectedApp({ device: { eventCount: 0, tripRecordCount: 0 } });
+  device.executeControl('stop');
+  device.executeControl('block');
+
+  await openTab('Logs');
+  await advanceTime(2500);
+
+  const [firstRow, secondRow] = screen.getAllByRole('button', { name: / command, / });
+  expect(firstRow).toHaveAccessibleName(/^Block command/);
+  expect(secondRow).toHaveAccessibleName(/^Stop command/);
+});
+
+test("shows an event's text, time and values", async () => {
+  await renderFiles({ 'Event log.csv': LOG_CONTENT });
+
+  await pressButton('Event log');
+
+  const row = await waitUntil(() => screen.getByRole('button', { name: /^Start command/ }));
+  expect(row).toHaveTextContent(/^Start command.*IA 12\.3 · IB 12\.5 · IC 12\.1 A.*16:14:36$/);
+});
+
 test('asks which events to save while a filter is on', async () => {
   const app = await openLogs();
   await selectFilter('Trips');

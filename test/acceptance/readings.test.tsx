@@ -21,6 +21,12 @@ test('computes the power factor as P / S', async () => {
   expect(screen.getByLabelText('Power factor: 0.50')).toBeOnTheScreen();
 });
 
+test('shows "—" for the power factor when S is 0', async () => {
+  await renderConnectedApp({ device: { fixedReadings: { p: 0, q: 0, s: 0 } } });
+
+  expect(screen.getByLabelText(/^Power factor/)).toHaveTextContent('Power factor—');
+});
+
 test('shows a new value within 1 s', async () => {
   const { device } = await renderConnectedApp();
 

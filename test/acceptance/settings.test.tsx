@@ -92,6 +92,21 @@ describe('editing', () => {
     expect(getWriteButton()).toBeDisabled();
   });
 
+  test.each(['Protection', 'Voltage', 'Current', 'Timers', 'Communication'])('lists the group %s', async (name) => {
+    await renderSettings();
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('refuses a value between two steps, and shows the range', async () => {
+    await renderSettings();
+    await typeText('Search settings', 'jam delay');
+
+    await editNumber('Jam delay', '1.2');
+
+    expect(screen.getByText('Not allowed. Enter 0.5–10.0 s in steps of 0.5.')).toBeOnTheScreen();
+  });
+
   test('lists a setting with its value, unit and range', async () => {
     await renderGroup('Current');
 
@@ -212,6 +227,27 @@ describe('writing', () => {
     await advanceTime(2000);
     expect(screen.getByRole('button', { name: 'Write' })).toBeEnabled();
     expect(screen.getByLabelText('Rated current: 14.0 A to 14.5 A')).toBeOnTheScreen();
+  });
+
+  test('keeps the edit pending after a wrong password', async () => {
+    await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+    await openReview();
+
+    await submitPassword('1111');
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Rated current, 14.5 A, pending' })).toBeOnTheScreen();
+  });
+
+  test('disables Write while the link is lost', async () => {
+    const { device } = await renderGroup('Current');
+    await editNumber('Rated current', '14.5');
+
+    device.setInRange(false);
+    await advanceTime(5000);
+
+    expect(getWriteButton()).toBeDisabled();
   });
 
   test('acceptance check 8: a written value is read back and its pending mark clears', async () => {

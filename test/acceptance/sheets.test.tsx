@@ -2,7 +2,15 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { showInfo } from '@/ui/toast';
 
-import { advanceTime, openTab, pressButton, renderConnectedApp, typeText, waitUntil } from '../helpers/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressHardwareBack,
+  renderConnectedApp,
+  typeText,
+  waitUntil,
+} from '../helpers/renderApp';
 
 const STOP_BUTTON_NAME = 'Stop Well 3 pump';
 
@@ -39,6 +47,15 @@ describe('Stop on a sheet', () => {
     await advanceTime(300);
 
     expect(device.controlRequests).toEqual([]);
+  });
+
+  test("Android's back button closes only the confirmation", async () => {
+    await openEditor();
+    await pressButton(STOP_BUTTON_NAME);
+
+    await pressHardwareBack();
+
+    expect(screen.getByLabelText('New value')).toHaveDisplayValue('15.5');
   });
 
   test('keeps the typed text', async () => {
