@@ -29,6 +29,9 @@ const DRY_RUN_PERSISTENCE: Persistence = { finalS: 0.8, finalSampleCount: 3, rec
 
 /** A drop earlier than this may be the end of a start. */
 const MAX_SHORT_START_S = 4;
+/** So may a drop to below `MAX_DELTA_TO_STAR_RATIO` of the baseline within the usual time in star. */
+const MAX_STAR_S = 10;
+const MAX_DELTA_TO_STAR_RATIO = 0.45;
 /** So may a drop within the duration of a heavy start, if the motor runs on for longer than a usual dry-run delay. */
 const MAX_HEAVY_START_S = 45;
 const MAX_DRY_RUN_DELAY_S = 30;
@@ -67,7 +70,9 @@ function mayBeEndOfStart({ run, start, baseline }: RuleContext, episode: readonl
     return false;
   }
   const onsetS = getInterval(episode).startS - getInterval(run.segments).startS;
-  return onsetS < (getSpanS(episode) > MAX_DRY_RUN_DELAY_S ? MAX_HEAVY_START_S : MAX_SHORT_START_S);
+  if (getSpanS(episode) > MAX_DRY_RUN_DELAY_S) return onsetS < MAX_HEAVY_START_S;
+  const isDeepDrop = summarizePoints(episode).meanCurrentA < MAX_DELTA_TO_STAR_RATIO * baseline.meanCurrentA;
+  return onsetS < (isDeepDrop ? MAX_STAR_S : MAX_SHORT_START_S);
 }
 
 /** The power, or without it the current, falls and stays low. */

@@ -34,6 +34,10 @@ describe('a start', () => {
     expect(findCause(stages, CURRENTS_ONLY)).toBe('inconclusive');
   });
 
+  test('is not a dry run when the recording joins it in star and ends soon after it', () => {
+    expect(findCause([{ durationS: 6, currentA: 30 }, RUNNING], CURRENTS_ONLY)).toBe('inconclusive');
+  });
+
   test('is not a dry run when the recording joins the ramp of a soft starter', () => {
     const stages = [...createRamp([36, 41, 46], 2), { durationS: 10, currentA: 50 }, RUNNING];
 
