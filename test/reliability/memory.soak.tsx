@@ -4,11 +4,11 @@ import { advanceTime, openTab, renderConnectedApp } from '../helpers/renderApp';
 
 const MINUTE_MS = 60_000;
 const BASELINE_MINUTE = 10;
-const SAMPLE_MINUTES = [15, 20, 25, 30, 35, 40];
+const SAMPLE_MINUTES = [20, 40, 60, 120, 180, 240, 300, 360, 420, 480];
 const STEP_MS = 10_000;
-/** The 30 minutes have 5,400 updates, so retaining 1 kB of each exceeds this. */
+/** The 470 minutes have 84,600 updates, so retaining 40 B of each exceeds this. */
 const MAX_GROWTH_MB = 3;
-const TIMEOUT_MS = 60 * MINUTE_MS;
+const TIMEOUT_MS = 4 * 60 * MINUTE_MS;
 
 /** Returns the heap and the typed arrays that survive a garbage collection. Requires `node --expose-gc`. */
 async function measureMemoryMb() {
@@ -19,9 +19,8 @@ async function measureMemoryMb() {
   return (heapUsed + arrayBuffers) / 1e6;
 }
 
-// Rendering limits the duration. The memory benchmark runs the stores for eight hours.
 test(
-  'memory is flat from minute 10 to minute 40 with the live graph on screen',
+  'memory is flat from minute 10 to hour 8 with the live graph on screen',
   async () => {
     const { chartHost } = await renderConnectedApp();
     await openTab('Graphs');
