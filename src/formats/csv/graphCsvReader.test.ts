@@ -248,6 +248,7 @@ describe('a last row with no line break', () => {
 
   test.each([
     ['as many decimals', createText('12.34', '0.00'), 0],
+    ['a zero after running', createText('12.34', '0'), 0],
     ['more decimals', createText('2300', '2.5'), 2.5],
     ['a closing quote', createText('12.34', '"12"'), 12],
     ['an empty row after it', createText('12.34', '12\n,'), 12],

@@ -16,6 +16,8 @@ function countDecimals(cell: string): number {
 }
 
 function hasFewerDigits(cell: string, referenceCell: string): boolean {
+  // A motor that stops in the last row reads 0, which is the beginning of no number of 1 or more.
+  if (cell === '0' && !referenceCell.startsWith('0')) return false;
   const referenceDecimalCount = countDecimals(referenceCell);
   if (referenceDecimalCount > 0) return countDecimals(cell) < referenceDecimalCount;
   return /^-?\d+$/.test(cell) && cell.length < referenceCell.length;
