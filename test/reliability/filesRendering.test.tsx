@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, pressButton, renderConnectedApp, waitUntil } from '../helpers/renderApp';
+import { advanceTime, pressButton, renderConnectedApp } from '../helpers/renderApp';
 
 const mockOnRender = jest.fn();
 jest.mock('@/features/files/FilesScreen', () => {
@@ -20,9 +20,9 @@ test('Files renders nothing on a status update', async () => {
   const { device } = await renderConnectedApp();
   await pressButton('Save status');
   act(() => router.push('/files'));
-  await advanceTime(1000);
   // The toast is part of the screen, so its removal is a render.
-  await waitUntil(() => expect(screen.queryByText('Saved to files')).toBeNull());
+  await advanceTime(5000);
+  expect(screen.queryByText('Saved to files')).toBeNull();
   expect(screen.getByLabelText(/^Actions for Status/)).toBeOnTheScreen();
   expect(mockOnRender).toHaveBeenCalled();
   mockOnRender.mockClear();
