@@ -153,6 +153,12 @@ describe('cause and effect', () => {
     expect(analyzeStages(stages, { ...UNRATED, sampleRateHz: 1 }).cause).toBe('dry_run');
   });
 
+  test('does not take a dry run that trips for the end of a start that falls between two samples', () => {
+    const options = { ...UNRATED, sampleRateHz: 2, trip: { timeS: 24, cause: null } };
+
+    expect(analyzeStages([STOPPED, ...FAULT_STAGES.dry_run, STOPPED], options).cause).toBe('dry_run');
+  });
+
   test('finds a start on two phases', () => {
     const stages = [
       STOPPED,

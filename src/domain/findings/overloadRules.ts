@@ -13,8 +13,9 @@ import { isStalled } from './stallRules';
 /** 1.1, less a margin for sensor gain. */
 const OVERLOAD_CURRENT_PU = 1.08;
 const OVERLOAD_PERSISTENCE: Persistence = { finalS: 2, finalSampleCount: 3, recoveredS: 20 };
-/** A fully loaded motor reaches this current briefly, so up to it an overload must last `MIN_MARGINAL_OVERLOAD_S`. */
+/** A fully loaded motor reaches this current briefly. */
 const MARGINAL_CURRENT_PU = 1.15;
+/** Below that current, or without a rated current, an overload that does not trip must last this long. */
 const MIN_MARGINAL_OVERLOAD_S = 5;
 /** Without a rated current: the rise over the baseline that is an overload, and the rise that may be one. */
 const OVERLOAD_RISE_RATIO = 1.4;

@@ -28,10 +28,8 @@ const MAX_CHANGEOVER_SAMPLE_INTERVAL_S = 1.1;
 /** While the RMS value decays after a stop, each segment is brief and below this fraction of the previous one. */
 const DECAY_RATIO = 0.9;
 const MAX_DECAY_SEGMENT_S = 0.55;
-/** Even the shortest inrush is sampled when the stopped state was last seen at most this long before. */
+/** All but the shortest inrush is sampled when the stopped state was last seen at most this long before. */
 const MAX_START_RESOLUTION_S = 0.15;
-/** An inrush rarely fits between samples this far apart, which is enough for a run that ends in a trip. */
-const MAX_TRIPPED_START_RESOLUTION_S = 0.51;
 /** A recording begins in a soft start when each of its first two changes is a rise within these ratios. */
 const MIN_RAMP_RATIO = 1.06;
 const MAX_RAMP_RATIO = 1.4;
@@ -175,13 +173,13 @@ function groupByStops(segments: readonly Segment[], stoppedLimitA: number): Segm
   return groups;
 }
 
-function isStartResolved({ segments, stopBefore }: SegmentGroup, endsInTrip: boolean): boolean {
+function isStartResolved({ segments, stopBefore }: SegmentGroup): boolean {
   const [first, second] = segments;
   const lastStopped = stopBefore.at(-1);
   if (!lastStopped || !first) return beginsInRamp(segments);
   const sampleIntervalS = (lastStopped.endS - lastStopped.startS) / lastStopped.sampleCount;
   const hasGap = lastStopped.endS < first.startS || first.endS < (second?.startS ?? first.endS);
-  return sampleIntervalS <= (endsInTrip ? MAX_TRIPPED_START_RESOLUTION_S : MAX_START_RESOLUTION_S) && !hasGap;
+  return sampleIntervalS <= MAX_START_RESOLUTION_S && !hasGap;
 }
 
 /** Returns the periods of `segments` in which the motor draws current, in time order. */
@@ -203,15 +201,14 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
     const runSegments = silentPhase ? group.segments.map((segment) => omitPhase(segment, silentPhase)) : group.segments;
     const followsStop = stopBefore.length > 0 || beginsInRamp(runSegments) || beginsInStep(runSegments);
     const endsInStop = stopAfter.length > 0;
-    const endsInTrip = isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN);
     const beforeDecay = endsInStop ? trimDecay(runSegments) : runSegments;
     return {
       segments: beforeDecay,
       decayS: sumDurationS(runSegments.slice(beforeDecay.length)),
       followsStop,
-      isStartResolved: isStartResolved(group, endsInTrip),
+      isStartResolved: isStartResolved(group),
       endsInStop,
-      endsInTrip,
+      endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),
       idleVoltageV: computeMedian(
         (followsStop ? stopBefore : stopAfter).flatMap((idle) => Object.values(idle.voltagesV)),
       ),
