@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useOpenSheetCount } from './SheetHost';
 import { createStyles, SIZES, SPACING } from './theme';
-import { ToastBar } from './ToastBar';
+import { ToastBar, ToastOverlay } from './ToastBar';
 
 /** The margins of screen content. Pass it as `contentContainerStyle` to a list in a screen that does not scroll. */
 export const CONTENT_PADDING = {
@@ -58,17 +58,16 @@ function ScrollingBody({ insetStyle, children }: BodyProps): ReactElement {
       >
         <View style={[styles.grow, styles.scrollContent, styles.limitedWidth]}>{children}</View>
       </KeyboardAwareScrollView>
-      <View
+      <ToastOverlay
         onLayout={({ nativeEvent }) => setMaxToastHeight(Math.max(maxToastHeight, nativeEvent.layout.height))}
-        style={styles.toastOverlay}
       >
         <ScreenToast bottomInset={insetStyle.paddingBottom} />
-      </View>
+      </ToastOverlay>
     </View>
   );
 }
 
-/** A toast takes its height from the content, which this component cannot scroll above it. */
+/** A toast overlays the bottom of the content, so a main action belongs in the footer. */
 function FixedBody({ insetStyle, children }: BodyProps): ReactElement {
   const styles = useStyles();
   return (
@@ -76,7 +75,9 @@ function FixedBody({ insetStyle, children }: BodyProps): ReactElement {
       <View style={[styles.fill, insetStyle]}>
         <View style={[styles.fill, styles.limitedWidth]}>{children}</View>
       </View>
-      <ScreenToast bottomInset={insetStyle.paddingBottom} />
+      <ToastOverlay>
+        <ScreenToast bottomInset={insetStyle.paddingBottom} />
+      </ToastOverlay>
     </KeyboardAvoidingView>
   );
 }
@@ -112,7 +113,6 @@ const useStyles = createStyles(({ colors }) => ({
   grow: { flexGrow: 1 },
   limitedWidth: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
   scrollContent: { ...CONTENT_PADDING, gap: SPACING.md },
-  toastOverlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TONE_ICONS } from './Banner';
@@ -58,7 +58,14 @@ export function ToastBar({ isInSheet = false, bottomInset = 0 }: ToastBarProps):
   );
 }
 
+/** Draws its toast over the bottom of the parent, so that no control moves when the toast appears or expires. */
+export function ToastOverlay(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+  const styles = useStyles();
+  return <View {...props} style={styles.overlay} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: { backgroundColor: colors.headerControl },
   content: {
     width: '100%',

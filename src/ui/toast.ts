@@ -7,6 +7,8 @@ export type ToastType = 'success' | 'error' | 'info';
 const VISIBILITY_TIMES_MS: Record<ToastType, number> = { success: 3000, info: 5000, error: 7000 };
 
 function showToast(type: ToastType, title: string, message: string | undefined): void {
+  // `Toast.show` cancels the previous toast's timer only after a render. Until then, that timer would hide this toast.
+  Toast.hide();
   Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_TIMES_MS[type] });
   AccessibilityInfo.announceForAccessibility(message === undefined ? title : `${title}. ${message}`);
 }

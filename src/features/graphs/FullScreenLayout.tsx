@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSheetCovered } from '@/ui/SheetHost';
 import { createStyles, SPACING } from '@/ui/theme';
-import { ToastBar } from '@/ui/ToastBar';
+import { ToastBar, ToastOverlay } from '@/ui/ToastBar';
 
 const PANEL_WIDTH = 252;
 
@@ -60,7 +60,7 @@ function FullScreenOverlay({ header, chart, panel, onExit }: FullScreenLayoutPro
           {panel}
         </ScrollView>
       </View>
-      {!isCovered && <ToastBar bottomInset={insets.bottom} />}
+      <ToastOverlay>{!isCovered && <ToastBar bottomInset={insets.bottom} />}</ToastOverlay>
     </View>
   );
 }

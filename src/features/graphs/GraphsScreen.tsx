@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { useKeepAwakeWhile } from '@/ui/useKeepAwakeWhile';
 
 import { DeviceScreen } from '../dashboard/DeviceScreen';
-import { LivePanel } from './live/LivePanel';
+import { LiveScreen } from './live/LiveScreen';
 import { TripsPanel } from './trips/TripsPanel';
 
 const MODE_OPTIONS = [
@@ -29,9 +29,10 @@ export function GraphsScreen(): ReactElement {
 
   // It scrolls with each panel, because a small phone has no height to spare above a chart.
   const modeSelector = <SegmentedControl label="Graph" options={MODE_OPTIONS} value={mode} onChange={selectMode} />;
+  if (mode === 'live') return <LiveScreen modeSelector={modeSelector} />;
   return (
     <DeviceScreen isScrollable={false}>
-      {mode === 'live' ? <LivePanel modeSelector={modeSelector} /> : <TripsPanel modeSelector={modeSelector} />}
+      <TripsPanel modeSelector={modeSelector} />
     </DeviceScreen>
   );
 }

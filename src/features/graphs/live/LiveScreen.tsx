@@ -16,6 +16,7 @@ import { createStyles, SIZES, SPACING } from '@/ui/theme';
 import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
 import { describeDeviceError } from '../../dashboard/describeDeviceError';
+import { DeviceScreen } from '../../dashboard/DeviceScreen';
 import { useRatedCurrentA } from '../../settings/SettingsProvider';
 import { FullScreenHeader } from '../FullScreenHeader';
 import { RecordingView, type RecordingViewHandle } from '../RecordingView';
@@ -37,7 +38,7 @@ function useLiveState({ store }: LiveCollector): LiveState {
 }
 
 /** The live graph. Mounting it starts the collection, which then lasts as long as the session. */
-export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactElement {
+export function LiveScreen({ modeSelector }: { modeSelector: ReactNode }): ReactElement {
   const styles = useStyles();
   const collector = useLiveCollector();
   const { samples, isStale, error } = useLiveState(collector);
@@ -58,12 +59,14 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
 
   if (error && isEmpty) {
     return (
-      <ScrollView contentContainerStyle={styles.failure}>
-        {modeSelector}
-        <EmptyState icon={ChartLine} tone="danger" title={FAILURE_TITLE} message={describeDeviceError(error)}>
-          <Button label="Retry" onPress={retryStream} />
-        </EmptyState>
-      </ScrollView>
+      <DeviceScreen isScrollable={false}>
+        <ScrollView contentContainerStyle={styles.failure}>
+          {modeSelector}
+          <EmptyState icon={ChartLine} tone="danger" title={FAILURE_TITLE} message={describeDeviceError(error)}>
+            <Button label="Retry" onPress={retryStream} />
+          </EmptyState>
+        </ScrollView>
+      </DeviceScreen>
     );
   }
 
@@ -79,35 +82,36 @@ export function LivePanel({ modeSelector }: { modeSelector: ReactNode }): ReactE
     />
   );
   return (
-    <View style={styles.panel}>
-      {picture}
-      <View style={styles.cover}>
-        <RecordingView
-          ref={recordingViewRef}
-          recording={recording}
-          live={{ isStale }}
-          above={
-            <>
-              <View style={styles.topRow}>
-                <View style={styles.modeSelector}>{modeSelector}</View>
-                {/* Below the chart, Save would be out of view. */}
-                {isShortWindow && saveButton}
-              </View>
-              {error && (
-                <Banner
-                  tone="danger"
-                  title={FAILURE_TITLE}
-                  message={describeDeviceError(error)}
-                  action={{ label: 'Retry', onPress: retryStream }}
-                />
-              )}
-            </>
-          }
-          below={!isShortWindow && saveButton}
-          renderFullScreenHeader={(exitFullScreen) => <FullScreenHeader title="Live graph" onBack={exitFullScreen} />}
-        />
+    <DeviceScreen isScrollable={false} footer={!isShortWindow && saveButton}>
+      <View style={styles.panel}>
+        {picture}
+        <View style={styles.cover}>
+          <RecordingView
+            ref={recordingViewRef}
+            recording={recording}
+            live={{ isStale }}
+            above={
+              <>
+                <View style={styles.topRow}>
+                  <View style={styles.modeSelector}>{modeSelector}</View>
+                  {/* A footer would take the chart's height. */}
+                  {isShortWindow && saveButton}
+                </View>
+                {error && (
+                  <Banner
+                    tone="danger"
+                    title={FAILURE_TITLE}
+                    message={describeDeviceError(error)}
+                    action={{ label: 'Retry', onPress: retryStream }}
+                  />
+                )}
+              </>
+            }
+            renderFullScreenHeader={(exitFullScreen) => <FullScreenHeader title="Live graph" onBack={exitFullScreen} />}
+          />
+        </View>
       </View>
-    </View>
+    </DeviceScreen>
   );
 }
 
