@@ -3,13 +3,13 @@ import { readComtrade, type ComtradeResult } from './comtrade/readComtrade';
 import { readCsv } from './csv/readCsv';
 import type { ParsedFile, StoredParts } from './fileParts';
 import { FormatError } from './formatError';
-import { createCheckpoint, type ParseOptions } from './parseProgress';
+import type { ParseOptions } from './parseProgress';
 
 /** Rejects with a `FormatError` when the file cannot be read, and with a `CancelledError` once aborted. */
 export async function parseFile({ main, companion }: StoredParts, options: ParseOptions = {}): Promise<ParsedFile> {
   switch (main.extension) {
     case 'csv':
-      return readCsv(main.bytes, createCheckpoint(options));
+      return readCsv(main.bytes, options);
     case 'cff':
       return convertToGraph(await readCff(main.bytes, options));
     case 'cfg':
@@ -18,6 +18,10 @@ export async function parseFile({ main, companion }: StoredParts, options: Parse
     default:
       throw new FormatError(`A .${main.extension} file holds no data that the app can show.`);
   }
+}
+
+export function parseStoredFile(parts: StoredParts, options: ParseOptions = {}): Promise<ParsedFile> {
+  return parseFile(parts, { ...options, isStored: true });
 }
 
 function convertToGraph({ recording, warnings }: ComtradeResult): ParsedFile {

@@ -3,6 +3,8 @@ export interface ParseOptions {
   signal?: AbortSignal;
   /** Receives the completed fraction, from 0 to 1, before each yield to the event loop. */
   onProgress?: (fraction: number) => void;
+  /** True for a file in storage. It opens even if it fails a check that imports gained after it was stored. */
+  isStored?: boolean;
 }
 
 export class CancelledError extends Error {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { ParsedFile } from '@/formats/fileParts';
-import { parseFile } from '@/formats/parseFile';
+import { parseStoredFile } from '@/formats/parseFile';
 import type { ParseOptions } from '@/formats/parseProgress';
 import type { FilePaths, SavedFiles } from '@/storage/savedFiles';
 
@@ -22,7 +22,7 @@ async function loadFileContent(
   options: ParseOptions = {},
 ): Promise<ParsedFile> {
   const parts = await savedFiles.read(paths);
-  const { content, warnings } = await parseFile(parts, options);
+  const { content, warnings } = await parseStoredFile(parts, options);
   const isPictureMissing = paths.companionPath !== null && parts.companion === null;
   return { content, warnings: isPictureMissing ? [...warnings, 'The picture of this graph is missing.'] : warnings };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { parseFile } from '@/formats/parseFile';
+import { parseStoredFile } from '@/formats/parseFile';
 import type { ParseOptions } from '@/formats/parseProgress';
 import type { SavedFiles } from '@/storage/savedFiles';
 import type { SavedFile } from '@/storage/schema';
@@ -21,7 +21,7 @@ async function loadContent(
 ): Promise<ReportFile['content']> {
   if (file.kind === 'report') return { kind: 'unusable', reason: 'A report cannot include another report.' };
   try {
-    const { content, warnings } = await parseFile(await savedFiles.read(file), options);
+    const { content, warnings } = await parseStoredFile(await savedFiles.read(file), options);
     if (content.kind !== 'graph') return content;
     const graph = createReportGraph(await createAnalysisAsync(content.recording, options.signal), file.name);
     const remarks = [...graph.remarks, ...warnings];

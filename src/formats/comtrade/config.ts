@@ -1,3 +1,4 @@
+import type { CfgLine } from './cfgFields';
 import type { CfgTime } from './cfgTime';
 
 export const DATA_FORMATS = ['ASCII', 'BINARY', 'BINARY32', 'FLOAT32'] as const;
@@ -54,6 +55,8 @@ export interface ComtradeConfig {
   timeOffsetMin: number | null;
   /** The UTC offset of the site. */
   localOffsetMin: number | null;
+  /** The line that was read as the time codes, if it could also be a time multiplier with a decimal comma. */
+  ambiguousTimeLine?: CfgLine;
 }
 
 /** The columns of a DAT file, unscaled, with NaN for each missing timestamp or sample. */

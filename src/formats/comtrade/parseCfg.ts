@@ -122,21 +122,23 @@ function getDateFields({ fields: [date = '', time = '', fraction] }: CfgLine): s
 }
 
 /**
- * Returns true when the first of the `lines` after the data format is the time multiplier. With a decimal comma it has
- * two fields, like the time codes that come first in a CFG of revision 2013 that omits the multiplier.
+ * Classifies the first of the `lines` after the data format. With a decimal comma the time multiplier has two fields,
+ * like the time codes that come first in a CFG of revision 2013 that omits the multiplier.
  */
-function startsWithTimeMultiplier(lines: readonly CfgLine[], revision: Revision): boolean {
-  const [line] = lines;
-  if (!line || line.fields.length === 1) return line !== undefined;
-  if (!isNumber(line.fields.join('.'))) return false;
-  const [first = '', second] = line.fields;
+function classifyFirstTrailingLine(
+  lines: readonly CfgLine[],
+  revision: Revision,
+): 'multiplier' | 'ambiguous' | 'other' {
+  const fields = lines[0]?.fields ?? [];
+  if (fields.length === 1) return 'multiplier';
+  if (!isNumber(fields.join('.'))) return 'other';
+  const [first = '', second] = fields;
   const canBeTimeCodes =
     revision === 2013 &&
     lines.length < TRAILING_LINE_COUNT_2013 &&
-    line.fields.every((field) => parseTimeCode(field) !== null);
-  if (!canBeTimeCodes) return true;
-  if (first === second || /^[+-]/.test(first)) return false;
-  throw createLineError(line, 'the time multiplier with a decimal point');
+    fields.every((field) => parseTimeCode(field) !== null);
+  if (!canBeTimeCodes) return 'multiplier';
+  return first === second || /^[+-]/.test(first) ? 'other' : 'ambiguous';
 }
 
 /** Parses the lines after the channel descriptions. */
@@ -157,7 +159,8 @@ function parseTiming(
   const sampling = parseSampling(leadingLines.filter((line) => !dateLines.includes(line)));
 
   const trailingLines = lines.slice(formatIndex + 1);
-  const multiplierLine = startsWithTimeMultiplier(trailingLines, revision) ? trailingLines.shift() : undefined;
+  const firstLineKind = classifyFirstTrailingLine(trailingLines, revision);
+  const multiplierLine = firstLineKind === 'multiplier' ? trailingLines.shift() : undefined;
   const timeMultiplier = parseNumber(multiplierLine?.fields.join('.'));
   const [timeCode, localCode] = (revision === 2013 ? trailingLines[0]?.fields : undefined) ?? [];
   const baseUnitS = revision === 2013 && NANOSECOND_FRACTION.test(startFields[1] ?? '') ? 1e-9 : 1e-6;
@@ -170,6 +173,7 @@ function parseTiming(
     timestampUnitS: baseUnitS * (timeMultiplier > 0 ? timeMultiplier : 1),
     timeOffsetMin: parseTimeCode(timeCode),
     localOffsetMin: parseTimeCode(localCode),
+    ambiguousTimeLine: firstLineKind === 'ambiguous' ? trailingLines[0] : undefined,
   };
 }
 

@@ -7,7 +7,7 @@ import { FormatError } from '../formatError';
 import { assertImportSize } from '../importLimit';
 import { createCheckpoint, scaleCheckpoint, type Checkpoint, type ParseOptions } from '../parseProgress';
 import { parseAnnotations, type Annotations } from './annotations';
-import { splitCfgLines } from './cfgFields';
+import { createLineError, splitCfgLines } from './cfgFields';
 import { subtractCfgTimesS } from './cfgTime';
 import type { ComtradeConfig, RawData } from './config';
 import { getNominalRowSizeBytes } from './datLayout';
@@ -117,6 +117,11 @@ function listWarnings(cfgText: string, config: ComtradeConfig, { timestamps, fil
     warnings.push(`These channels have no transformer ratio and show secondary values: ${unscaledNames.join(', ')}.`);
   }
   if (config.startTime === null) warnings.push('The date and time of the record are missing or could not be read.');
+  if (config.ambiguousTimeLine) {
+    warnings.push(
+      `Line ${config.ambiguousTimeLine.lineNumber} of the COMTRADE configuration is read as time zones. If it is the time multiplier, write it with a decimal point and import the record again.`,
+    );
+  }
   return warnings;
 }
 
@@ -129,6 +134,9 @@ export async function readComtrade(
   if (cfg.length > MAX_CFG_BYTES) throw new FormatError('The COMTRADE configuration is larger than the limit of 1 MB.');
   const cfgText = decodeText(cfg);
   const config = parseCfg(cfgText);
+  if (config.ambiguousTimeLine && !options.isStored) {
+    throw createLineError(config.ambiguousTimeLine, 'the time multiplier with a decimal point');
+  }
   // A value takes at least 2 bytes in the file and 8 decoded, so this also bounds the columns to 4 times the limit.
   assertImportSize((config.sampleCount ?? 0) * getNominalRowSizeBytes(config), 'The data that the record declares');
   assertImportSize(dat.length, 'The COMTRADE data');

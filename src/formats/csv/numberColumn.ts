@@ -6,15 +6,15 @@ import type { Row } from './table';
 /** Returns the values under `header` in the header's own unit, with NaN where not measured. */
 export type ColumnReader = (header: Header) => Float64Array;
 
-/** JavaScript converts "0x10", "0o10" and "0b10" to numbers, which they are not in a table. */
+/** JavaScript converts "0x10", "0o10" and "0b10" to numbers. An import refuses them; a stored file keeps their values. */
 const RADIX_PREFIX = /0[xob]/i;
 
 /** `text` is the part of the file that `rows` were parsed from. */
 export function createColumnReader(reader: CellReader, rows: Row[], text: string): ColumnReader {
-  const hasRadixPrefix = RADIX_PREFIX.test(text);
+  const checksRadixPrefix = !reader.table.isStored && RADIX_PREFIX.test(text);
   return (header) => {
     const cells = getPointDecimalCells(rows, header.index, reader.decimalSeparator);
-    return convertCells(reader, rows, header, hasRadixPrefix ? cells.map(rejectRadixPrefix) : cells);
+    return convertCells(reader, rows, header, checksRadixPrefix ? cells.map(rejectRadixPrefix) : cells);
   };
 }
 

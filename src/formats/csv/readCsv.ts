@@ -1,7 +1,7 @@
 import { UNDECODED_TEXT_WARNING } from '../decodeText';
 import type { ParsedFile } from '../fileParts';
 import { FormatError } from '../formatError';
-import { scaleCheckpoint, type Checkpoint } from '../parseProgress';
+import { createCheckpoint, scaleCheckpoint, type Checkpoint, type ParseOptions } from '../parseProgress';
 import { decodeCsvText } from './csvText';
 import { GRAPH_COLUMNS, SAMPLE_TIME } from './graphColumns';
 import { readGraphCsv } from './graphCsvReader';
@@ -29,7 +29,8 @@ const KNOWN_COLUMNS = [...new Set([GRAPH_FORMAT, ...OTHER_FORMATS].flatMap(({ co
 const MIN_KNOWN_COLUMN_COUNT = 3;
 
 /** Reads a status, log, graph or settings file. The header decides the kind. */
-export async function readCsv(bytes: Uint8Array, checkpoint: Checkpoint): Promise<ParsedFile> {
+export async function readCsv(bytes: Uint8Array, options: ParseOptions): Promise<ParsedFile> {
+  const checkpoint = createCheckpoint(options);
   const text = await decodeCsvText(bytes, scaleCheckpoint(checkpoint, 0, 0));
   const [firstChunk = ''] = text.chunks;
   const layout = detectLayout(firstChunk, KNOWN_COLUMNS);
@@ -39,7 +40,8 @@ export async function readCsv(bytes: Uint8Array, checkpoint: Checkpoint): Promis
   if (firstChunk.includes('\0') && !matchesFormat(layout.headers)) {
     throw new FormatError('The file is not a CSV, COMTRADE, PDF or zip file.');
   }
-  const { content, warnings } = await selectFormat(layout.headers).read(new Table(text, layout), checkpoint);
+  const table = new Table(text, layout, options.isStored ?? false);
+  const { content, warnings } = await selectFormat(layout.headers).read(table, checkpoint);
   return { content, warnings: text.hasUndecodedText ? [UNDECODED_TEXT_WARNING, ...warnings] : warnings };
 }
 

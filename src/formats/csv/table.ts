@@ -26,6 +26,7 @@ export class Table {
   constructor(
     private readonly text: CsvText,
     readonly layout: Layout,
+    readonly isStored: boolean,
   ) {
     this.minCellCount = (layout.dataHeaders.at(-1)?.index ?? 0) + 1;
   }
