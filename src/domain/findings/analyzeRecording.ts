@@ -8,6 +8,7 @@ import { findRuns } from './runs';
 import { countSamples, getInterval, splitIntoSegments, sumDurationS, type Segment } from './segments';
 import { findVoltageEpisode } from './voltageRules';
 
+/** Of all findings, only an open phase is evident in fewer samples. */
 const MIN_SAMPLE_COUNT = 5;
 const MIN_DURATION_S = 0.2;
 /** A shorter run is a glitch of the sensors. */
@@ -41,12 +42,14 @@ export function iterateSegments(recording: Recording): Iterable<Segment> | null 
 
 /** The second step of `analyzeRecording`. */
 export function analyzeSegments(segments: readonly Segment[], recording: Recording): Finding {
-  if (countSamples(segments) < MIN_SAMPLE_COUNT || sumDurationS(segments) < MIN_DURATION_S) {
-    return createInconclusiveFinding('too_few_samples', null);
-  }
+  if (sumDurationS(segments) < MIN_DURATION_S) return createInconclusiveFinding('too_few_samples', null);
   const findings = findRuns(segments, recording)
     .filter((run) => countSamples(run.segments) >= MIN_RUN_SAMPLE_COUNT)
     .map(analyzeRun)
     .reverse();
-  return findings.find(({ interval }) => interval !== null) ?? findings[0] ?? analyzeIdleSupply(segments);
+  const fault = findings.find(({ interval }) => interval !== null);
+  if (countSamples(segments) < MIN_SAMPLE_COUNT && fault?.cause !== 'phase_loss') {
+    return createInconclusiveFinding('too_few_samples', null);
+  }
+  return fault ?? findings[0] ?? analyzeIdleSupply(segments);
 }

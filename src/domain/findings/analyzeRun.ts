@@ -14,13 +14,13 @@ import { detectVoltageFault } from './voltageRules';
 const BASELINE_RATIO = 0.12;
 const BASELINE_LIMIT = { durationS: 4, segmentCount: 5 };
 
-/** A fault recorder keeps less than this before its trigger, which also fires on a normal stop. */
+/** A fault recorder keeps less than this before its trigger, which also fires on a normal stop, and records the stop. */
 const MIN_PRE_TRIP_S = 2.5;
 
 /** A trip is not a normal stop, so with no change before it the fault is older than the recording, or invisible in it. */
 function detectUnexplainedTrip(context: RuleContext): RuleResult {
   const { run, start } = context;
-  const isUnexplained = run.endsInTrip && getSpanS(start.running) >= MIN_PRE_TRIP_S;
+  const isUnexplained = run.endsInTrip && (!run.endsInStop || getSpanS(start.running) >= MIN_PRE_TRIP_S);
   return isUnexplained ? reportInconclusive('unexplained_trip', context, start.running) : null;
 }
 

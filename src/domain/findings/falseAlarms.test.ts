@@ -55,6 +55,22 @@ describe('a start', () => {
     expect(findCause(stages, { channelCount: 3, sampleRateHz: 2 })).toBe('none');
   });
 
+  test('is not a dry run when the recording joins it late in star, below 1.5 In', () => {
+    const star = createRamp([19.6, 17, 15, 13, 11, 9, 7, 5], 0.4);
+    const changeover = [...createRamp([0, 26, 15], 0.1), { durationS: 20, currentA: 7 }];
+
+    expect(findCause([...star, ...changeover], { channelCount: 3 })).toBe('none');
+  });
+
+  test('is not a long start when an unloaded motor draws 9% of its rated current in star', () => {
+    const star = [
+      { durationS: 3, currentA: 26 },
+      { durationS: 3, currentA: 1.26 },
+    ];
+
+    expect(findCause([STOPPED, ...star, { durationS: 20, currentA: 3.8 }], { channelCount: 3 })).toBe('none');
+  });
+
   test('is not a long start when one sample falls in the changeover', () => {
     const star = { durationS: 5, currentA: 28, powerFactor: 0.35 };
 
@@ -73,6 +89,16 @@ describe('a start', () => {
     expect(findCause(stages, CURRENTS_ONLY)).toBe('none');
   });
 
+  test('is not a long start when a partial first sample precedes an inrush that no sample shows', () => {
+    const stages = [STOPPED, { durationS: 0.2, currentA: 5.5 }, RUNNING, STOPPED];
+
+    expect(findCause(stages, { ...CURRENTS_ONLY, sampleRateHz: 5 })).toBe('inconclusive');
+  });
+
+  test('is not a phase loss when the recording ends after 1 s and one phase has no current transformer', () => {
+    expect(findCause([STOPPED, { ...INRUSH, currentA: [84, 0, 84] }])).toBe('none');
+  });
+
   test('is not an overvoltage when one voltage drops out before it', () => {
     const dropout = { durationS: 0.1, currentA: 0, voltageV: [230, 0, 230] };
 
@@ -87,6 +113,15 @@ test('a voltage that recovers as the current falls is not an overvoltage', () =>
   ];
 
   expect(findCause(stages, { ratedCurrentA: null, channelCount: 6 })).not.toBe('overvoltage');
+});
+
+test('a rise to 3.6 times the current that lasts a minute is not a jam without a rated current', () => {
+  const stages = [
+    { durationS: 10, currentA: 3.5 },
+    { ...RUNNING, currentA: 12.6, durationS: 60 },
+  ];
+
+  expect(findCause(stages, CURRENTS_ONLY)).toBe('inconclusive');
 });
 
 test('3 s at 110% of the rated current before a stop is not an overload', () => {

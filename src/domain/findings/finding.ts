@@ -11,6 +11,7 @@ export type InconclusiveReason =
   | 'sensor_conflict'
   | 'brief_surge'
   | 'incomplete_start'
+  | 'stall_without_onset'
   | 'load_rise'
   | 'load_drop'
   | 'light_load'

@@ -1,5 +1,12 @@
 import type { Phase } from '../measurement';
-import { averageOtherPhases, PHASES, summarizePoints, type OperatingPoint } from './operatingPoint';
+import {
+  averageOtherPhases,
+  mapPhases,
+  PHASES,
+  summarizePoints,
+  type OperatingPoint,
+  type PhaseValues,
+} from './operatingPoint';
 import {
   classifyLoad,
   findEpisode,
@@ -9,6 +16,7 @@ import {
   type RuleContext,
   type RuleResult,
 } from './rule';
+import type { Run } from './runs';
 import { getSpanS, sumDurationS } from './segments';
 import { isFailedStart, isStalled } from './stallRules';
 
@@ -31,7 +39,13 @@ const SINGLE_PHASING_CURRENT_PU = 1.12;
 /** A voltage that sags to this fraction during a start, equally with the others, suggests that its phase conducts. */
 const CONDUCTING_SAG_RATIO = 0.95;
 const EQUAL_VOLTAGE_DEVIATION = 0.01;
+/** A difference in sag above the resolution of a voltage input, as a fraction of the idle voltage. */
+const MIN_SAG_DIFFERENCE = 0.015;
+/** An open phase sags by less than this fraction of the sag of the other two. */
+const MAX_OPEN_PHASE_SAG_RATIO = 1 / 3;
 const MIN_TWO_PHASE_START_S = 1.5;
+/** When the voltages confirm the open phase, it is enough to outlast a short circuit between two phases. */
+const MIN_CONFIRMED_TWO_PHASE_START_S = 0.75;
 const MIN_SINGLE_PHASING_S = 0.25;
 
 /** A healthy unloaded motor shows up to 9%, and sensor gain adds to it. */
@@ -80,6 +94,13 @@ export function detectCutOffPhaseLoss(context: RuleContext): RuleResult {
   return episode && reportInconclusive('too_few_samples', context, episode);
 }
 
+/** A phase that carries no current keeps its idle voltage while the other two sag. Sensor gain cancels in each ratio. */
+function hasTwoPhaseSag({ idleVoltagesV }: Run, voltagesV: PhaseValues, phase: Phase): boolean {
+  const sags = mapPhases((each) => 1 - voltagesV[each] / idleVoltagesV[each]);
+  const othersSag = averageOtherPhases(sags, phase);
+  return othersSag - sags[phase] >= MIN_SAG_DIFFERENCE && sags[phase] < MAX_OPEN_PHASE_SAG_RATIO * othersSag;
+}
+
 /** A phase that reads zero throughout is open only if something else shows it; it may have no current transformer. */
 export function detectOpenSilentPhase(context: RuleContext): RuleResult {
   const { run, start, baseline } = context;
@@ -89,12 +110,13 @@ export function detectOpenSilentPhase(context: RuleContext): RuleResult {
   const finding = { ...reportFault('phase_loss', context, run.segments), phase };
   const { voltagesV } = finding.evidence.during;
   const voltageDeviation = Math.abs(voltagesV[phase] / averageOtherPhases(voltagesV, phase) - 1);
-  const hasOpenPhaseVoltage = voltageDeviation >= OPEN_PHASE_VOLTAGE_DEVIATION;
+  const hasOpenPhaseVoltage = voltageDeviation >= OPEN_PHASE_VOLTAGE_DEVIATION || hasTwoPhaseSag(run, voltagesV, phase);
 
   if (start.state === 'stalled' || (start.state === 'unclear' && run.endsInTrip)) {
-    if (getSpanS(run.segments) < MIN_TWO_PHASE_START_S && !isFailedStart(run)) return null;
+    const minSpanS = hasOpenPhaseVoltage ? MIN_CONFIRMED_TWO_PHASE_START_S : MIN_TWO_PHASE_START_S;
+    if (getSpanS(run.segments) < minSpanS && !isFailedStart(run)) return null;
     const isConducting =
-      voltageDeviation < EQUAL_VOLTAGE_DEVIATION && voltagesV[phase] <= CONDUCTING_SAG_RATIO * run.idleVoltageV;
+      voltageDeviation < EQUAL_VOLTAGE_DEVIATION && voltagesV[phase] <= CONDUCTING_SAG_RATIO * run.idleVoltagesV[phase];
     const isOpen = hasOpenPhaseVoltage || (isFailedStart(run) && !isConducting);
     return isOpen ? finding : reportInconclusive('silent_phase', context, run.segments);
   }

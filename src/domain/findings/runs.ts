@@ -1,12 +1,20 @@
 import { OVER_RANGE, type Phase } from '../measurement';
 import type { Recording } from '../recording';
-import { averageOtherPhases, createOperatingPoint, mapPhases, PHASES } from './operatingPoint';
+import {
+  averageOtherPhases,
+  createOperatingPoint,
+  mapPhases,
+  PHASES,
+  summarizePoints,
+  type PhaseValues,
+} from './operatingPoint';
 import { countSamples, getInterval, sumDurationS, type Segment } from './segments';
 import { computeMedian, findFinitePeak } from './statistics';
 import { LOADED_POWER_FACTOR } from './thresholds';
+import { extendToTrip, isTripAtEnd } from './tripTiming';
 
-/** The motor is stopped below this multiple of the rated current. */
-const STOPPED_CURRENT_PU = 0.1;
+/** The motor is stopped below this multiple of the rated current. An unloaded motor in star draws as little as 0.08. */
+const STOPPED_CURRENT_PU = 0.07;
 /** Without a rated current: an unloaded motor draws more than this fraction of its starting current. */
 const STOPPED_TO_PEAK_RATIO = 0.025;
 /** Without a rated current: a lowest level below this fraction of the peak is the sensors' offset. */
@@ -28,15 +36,12 @@ const MAX_CHANGEOVER_SAMPLE_INTERVAL_S = 1.1;
 /** While the RMS value decays after a stop, each segment is brief and below this fraction of the previous one. */
 const DECAY_RATIO = 0.9;
 const MAX_DECAY_SEGMENT_S = 0.55;
-/** All but the shortest inrush is sampled when the stopped state was last seen at most this long before. */
-const MAX_START_RESOLUTION_S = 0.15;
 /** A recording begins in a soft start when each of its first two changes is a rise within these ratios. */
 const MIN_RAMP_RATIO = 1.06;
 const MAX_RAMP_RATIO = 1.4;
 const MAX_RAMP_S = 2;
 /** When one phase is over range, a phase above this fraction of the peak is taken to be at the limit too. */
 const NEAR_RANGE_RATIO = 0.5;
-const TRIP_TOLERANCE_S = 1.5;
 /** A phase below this fraction of the other two in all but `MAX_STRAY_SAMPLE_COUNT` samples reads zero throughout. */
 const SILENT_PHASE_RATIO = 0.15;
 const MAX_STRAY_SAMPLE_COUNT = 2;
@@ -47,14 +52,16 @@ const MIN_SILENT_LEVEL_RATIO = 0.25;
 export interface Run {
   segments: Segment[];
   followsStop: boolean;
-  /** True when the sample rate and the absence of a gap guarantee that an inrush would be visible. */
-  isStartResolved: boolean;
+  /** The longest inrush that can fall between two samples; Infinity when the start is in a gap or not recorded. */
+  startResolutionS: number;
   endsInStop: boolean;
   endsInTrip: boolean;
   /** The time for which the current fell steeply before the stop. `segments` omits it. */
   decayS: number;
-  /** The voltage with the motor stopped, before the run if `followsStop` and otherwise after it; NaN when unknown. */
-  idleVoltageV: number;
+  /** The voltages with the motor stopped: before the run, or after it if only that is recorded. NaN when unknown. */
+  idleVoltagesV: PhaseValues;
+  /** The median voltage with the motor stopped before the run; NaN when unknown. */
+  preStartVoltageV: number;
   /** NaN when unknown. */
   ratedCurrentA: number;
   /** A phase that reads zero in every run. Its current is NaN in `segments`. */
@@ -173,25 +180,25 @@ function groupByStops(segments: readonly Segment[], stoppedLimitA: number): Segm
   return groups;
 }
 
-function isStartResolved({ segments, stopBefore }: SegmentGroup): boolean {
+function getStartResolutionS({ segments, stopBefore }: SegmentGroup): number {
   const [first, second] = segments;
   const lastStopped = stopBefore.at(-1);
-  if (!lastStopped || !first) return beginsInRamp(segments);
-  const sampleIntervalS = (lastStopped.endS - lastStopped.startS) / lastStopped.sampleCount;
+  if (!lastStopped || !first) return beginsInRamp(segments) ? 0 : Infinity;
   const hasGap = lastStopped.endS < first.startS || first.endS < (second?.startS ?? first.endS);
-  return sampleIntervalS <= MAX_START_RESOLUTION_S && !hasGap;
+  return hasGap ? Infinity : (lastStopped.endS - lastStopped.startS) / lastStopped.sampleCount;
 }
 
 /** Returns the periods of `segments` in which the motor draws current, in time order. */
 export function findRuns(segments: readonly Segment[], recording: Pick<Recording, 'ratedCurrentA' | 'trip'>): Run[] {
   const ratedCurrentA = recording.ratedCurrentA || NaN;
   const isRated = !Number.isNaN(ratedCurrentA);
+  const tripS = recording.trip?.timeS ?? NaN;
   const peakA = findFinitePeak(segments.map(getConfirmedCurrentA));
   const stoppedLimitA = isRated ? STOPPED_CURRENT_PU * ratedCurrentA : computeStoppedLimitA(segments, peakA);
   const minRunPeakA = isRated ? 0 : Math.max(MIN_RUN_PEAK_A, MIN_RUN_TO_PEAK_RATIO * peakA);
 
   const nearRangeA = Math.max(NEAR_RANGE_RATIO * peakA, ratedCurrentA || 0);
-  const saturated = segments.map((segment) => saturatePhases(segment, nearRangeA));
+  const saturated = extendToTrip(segments, tripS).map((segment) => saturatePhases(segment, nearRangeA));
   const groups = groupByStops(saturated, stoppedLimitA).filter(
     (group) => group.segments.some((segment) => getMaxCurrentA(segment) >= minRunPeakA) && !isNoise(group.segments),
   );
@@ -206,20 +213,13 @@ export function findRuns(segments: readonly Segment[], recording: Pick<Recording
       segments: beforeDecay,
       decayS: sumDurationS(runSegments.slice(beforeDecay.length)),
       followsStop,
-      isStartResolved: isStartResolved(group),
+      startResolutionS: getStartResolutionS(group),
       endsInStop,
-      endsInTrip: isTripAtEnd(runSegments, recording.trip?.timeS ?? NaN),
-      idleVoltageV: computeMedian(
-        (followsStop ? stopBefore : stopAfter).flatMap((idle) => Object.values(idle.voltagesV)),
-      ),
+      endsInTrip: isTripAtEnd(runSegments, tripS),
+      idleVoltagesV: summarizePoints(stopBefore.length > 0 ? stopBefore : stopAfter).voltagesV,
+      preStartVoltageV: computeMedian(stopBefore.flatMap((idle) => Object.values(idle.voltagesV))),
       ratedCurrentA,
       silentPhase,
     };
   });
-}
-
-/** A recorder's trigger marks the beginning of an event, so `tripS` must also be in the last quarter of the run. */
-function isTripAtEnd(segments: readonly Segment[], tripS: number): boolean {
-  const { startS, endS } = getInterval(segments);
-  return Math.abs(tripS - endS) <= Math.min(TRIP_TOLERANCE_S, (endS - startS) / 4);
 }

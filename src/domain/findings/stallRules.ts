@@ -11,7 +11,13 @@ import {
 import type { Run } from './runs';
 import { getSpanS, sumDurationS, takeLeading } from './segments';
 import { findFinitePeak } from './statistics';
-import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
+import {
+  LOADED_POWER_FACTOR,
+  LOW_POWER_FACTOR,
+  MAX_STALL_DURATION_S,
+  MAX_STALL_UNBALANCE_PCT,
+  STALL_CURRENT_PU,
+} from './thresholds';
 
 /** Without a rated current, a stall is this multiple of the baseline current. */
 const STALL_RISE_RATIO = 3.5;
@@ -23,7 +29,7 @@ const MIN_STALL_TO_START_RATIO = 0.35;
 const SHORT_CIRCUIT_CURRENT_PU = 11;
 const SHORT_CIRCUIT_RISE_RATIO = 18;
 const JAM_PERSISTENCE: Persistence = { finalS: 0.35, finalSampleCount: 1, recoveredS: 5 };
-const SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 2, recoveredS: Infinity };
+const SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 1, recoveredS: Infinity };
 const UNBALANCED_SURGE_PERSISTENCE: Persistence = { finalS: 0, finalSampleCount: 3, recoveredS: 0 };
 
 /** Longer than the few cycles for which the DC offset unbalances the inrush of a motor. */
@@ -85,6 +91,10 @@ export function detectLongStart(context: RuleContext): RuleResult {
   if (isShortCircuit(context, summarizePoints(run.segments)) || isIntermittent(run)) {
     return reportInconclusive('brief_surge', context, run.segments);
   }
+  // With its beginning unrecorded, a brief stall may as well be a jam or a normal start.
+  if (!run.followsStop && getSpanS(run.segments) < MIN_UNFINISHED_START_S) {
+    return reportInconclusive('stall_without_onset', context, run.segments);
+  }
   if (isFailedStart(run) && !run.silentPhase) return reportFault('long_start', context, run.segments);
   if (getSpanS(run.segments) > MAX_NORMAL_START_S) return reportInconclusive('incomplete_start', context, run.segments);
   return run.endsInStop || run.endsInTrip ? reportInconclusive('brief_surge', context, run.segments) : null;
@@ -97,7 +107,9 @@ export function detectJam(context: RuleContext): RuleResult {
     JAM_PERSISTENCE,
     (segment) => isStalled(context, segment) && !isShortCircuit(context, segment),
   );
-  return episode && reportFault('jam', context, episode);
+  if (!episode) return null;
+  const isLoadRise = Number.isNaN(context.run.ratedCurrentA) && getSpanS(episode) > MAX_STALL_DURATION_S;
+  return isLoadRise ? reportInconclusive('load_rise', context, episode) : reportFault('jam', context, episode);
 }
 
 /** An inrush with unequal currents is a network fault or a transformer, so the rules for a motor do not apply. */

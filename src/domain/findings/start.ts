@@ -2,8 +2,14 @@ import { OVER_RANGE } from '../measurement';
 import { summarizePoints } from './operatingPoint';
 import type { Run } from './runs';
 import { getInterval, sumDurationS, takeLeading, type Segment } from './segments';
-import { findFinitePeak } from './statistics';
-import { LOADED_POWER_FACTOR, LOW_POWER_FACTOR, MAX_STALL_UNBALANCE_PCT, STALL_CURRENT_PU } from './thresholds';
+import { computeMedian, findFinitePeak } from './statistics';
+import {
+  LOADED_POWER_FACTOR,
+  LOW_POWER_FACTOR,
+  MAX_STALL_DURATION_S,
+  MAX_STALL_UNBALANCE_PCT,
+  STALL_CURRENT_PU,
+} from './thresholds';
 
 /** The starting current has fallen when it is below this fraction of its peak, or below `RUNNING_CURRENT_PU`. */
 const FALLEN_TO_PEAK_RATIO = 0.6;
@@ -19,8 +25,10 @@ const MAX_CHANGEOVER_DELAY_S = 20;
 /** After the changeover, the current has fallen when it is within this multiple of its level in star. */
 const CHANGEOVER_RETURN_RATIO = 1.15;
 const MAX_START_DURATION_S = 120;
-/** A current that stays constant for longer than this is a running current: a locked rotor would have tripped. */
-const MAX_STALL_DURATION_S = 45;
+/** All but the shortest inrush is sampled at this interval. */
+const MAX_START_RESOLUTION_S = 0.15;
+/** The limit for a constant current that ends in a trip, which excludes a healthy motor. */
+const MAX_TRIPPED_START_RESOLUTION_S = 0.25;
 /** After a stop, a constant current above the overload range is a starting current. */
 const MAX_OVERLOAD_CURRENT_PU = 2.05;
 /** The lowest starting current: a third of the direct-on-line current, in star. */
@@ -32,6 +40,10 @@ const MIN_LATE_PEAK_RATIO = 1.45;
 /** The voltage sag that shows a starting current, with and without a low power factor or a trip to confirm it. */
 const CONFIRMED_SAG_RATIO = 0.97;
 const UNCONFIRMED_SAG_RATIO = 0.92;
+/** A voltage that changes by this fraction during a run hides the sag of the motor's own current. */
+const MIN_SUPPLY_CHANGE = 0.08;
+/** Such a change raises the current of a running motor by at most this ratio. */
+const MAX_SUPPLY_CURRENT_RATIO = 1.4;
 /** A direct-on-line current reaches this fraction of its level within `MIN_SETTLING_TIME_S`. */
 const STEP_ONSET_RATIO = 0.7;
 
@@ -42,6 +54,10 @@ export interface Start {
   running: Segment[];
   /** NaN unless `state` is `completed`. */
   peakCurrentA: number;
+}
+
+function isStartResolved({ startResolutionS }: Run): boolean {
+  return startResolutionS <= MAX_START_RESOLUTION_S;
 }
 
 /** A current on one phase only, or one sample over range, is not a starting current. */
@@ -100,8 +116,11 @@ function findStartEnd(run: Run): { endIndex: number; hasChangeover: boolean } {
 
 /** Returns true when the fall from `first` to `fallen` is the end of a start, and not a drop of the load. */
 function isInrush(run: Run, first: Segment, fallen: Segment, peakA: number, hasChangeover: boolean): boolean {
-  if (run.isStartResolved) return true;
-  const hasLatePeak = hasChangeover || peakA >= MIN_LATE_PEAK_RATIO * first.meanCurrentA;
+  if (isStartResolved(run)) return true;
+  const hasLatePeak =
+    hasChangeover ||
+    peakA >= MIN_LATE_PEAK_RATIO * first.meanCurrentA ||
+    peakA >= MIN_STARTING_CURRENT_PU * run.ratedCurrentA;
   if (hasLatePeak && !(first.powerFactor >= LOADED_POWER_FACTOR)) return true;
   if (!Number.isNaN(run.ratedCurrentA)) {
     return run.followsStop || first.meanCurrentA >= MIN_STARTING_CURRENT_PU * run.ratedCurrentA;
@@ -112,30 +131,46 @@ function isInrush(run: Run, first: Segment, fallen: Segment, peakA: number, hasC
   return run.followsStop || fallen.powerFactor > first.powerFactor;
 }
 
+/** Returns true when the voltage at the end of `run` differs from that of `first`, and the current does not explain it. */
+function hasSupplyChange(run: Run, first: Segment): boolean {
+  const last = run.segments.at(-1) ?? first;
+  const currentRatio = last.meanCurrentA / first.meanCurrentA;
+  const voltageChange = Math.abs(last.meanVoltageV / first.meanVoltageV - 1);
+  return voltageChange >= MIN_SUPPLY_CHANGE && currentRatio >= 1 && currentRatio <= MAX_SUPPLY_CURRENT_RATIO;
+}
+
+/** A motor that crawls below full speed has a running power factor, but keeps most of its starting current. */
+function isCrawling({ segments }: Run, currentPu: number): boolean {
+  const peakA = findFinitePeak(segments.map((segment) => segment.meanCurrentA));
+  const hasInrush = peakA >= MIN_INRUSH_RATIO * summarizePoints(segments).meanCurrentA;
+  return currentPu >= STALL_CURRENT_PU && !hasInrush && sumDurationS(segments) <= MAX_STALL_DURATION_S;
+}
+
 /** Classifies a run whose current never falls from a peak. */
 function classifyConstantRun(run: Run, first: Segment): Start['state'] {
   const level = summarizePoints(run.segments);
   // A run that the recording joins at a running current is a jam if it stalls later, so its first segment decides.
-  const { meanCurrentA, meanVoltageV, powerFactor } = run.isStartResolved ? level : first;
+  const { meanCurrentA, meanVoltageV, powerFactor } = isStartResolved(run) ? level : first;
   const currentPu = meanCurrentA / run.ratedCurrentA;
-  if (powerFactor >= LOADED_POWER_FACTOR) return 'absent';
+  if (powerFactor >= LOADED_POWER_FACTOR) return isCrawling(run, currentPu) ? 'stalled' : 'absent';
   if (currentPu >= STALL_CURRENT_PU || meanCurrentA === OVER_RANGE) return 'stalled';
 
   const hasLowPowerFactor = powerFactor < LOW_POWER_FACTOR;
   if (!Number.isNaN(currentPu)) {
     if (run.followsStop && level.meanCurrentA > MAX_OVERLOAD_CURRENT_PU * run.ratedCurrentA) return 'stalled';
-    return currentPu >= MIN_STARTING_CURRENT_PU && (run.isStartResolved || hasLowPowerFactor) ? 'stalled' : 'absent';
+    return currentPu >= MIN_STARTING_CURRENT_PU && (isStartResolved(run) || hasLowPowerFactor) ? 'stalled' : 'absent';
   }
 
   const isShort = sumDurationS(run.segments) <= MAX_STALL_DURATION_S;
   const nextToStop = run.followsStop ? level : summarizePoints(run.segments.slice(-3));
-  const sagRatio = Math.max(meanVoltageV, nextToStop.meanVoltageV) / run.idleVoltageV;
+  const sagRatio = Math.max(meanVoltageV, nextToStop.meanVoltageV) / computeMedian(Object.values(run.idleVoltagesV));
   const isConstant = meanCurrentA >= STEP_ONSET_RATIO * nextToStop.meanCurrentA;
   const isSagConfirmed = hasLowPowerFactor || (run.followsStop && run.endsInTrip);
   const sagLimit = isSagConfirmed ? CONFIRMED_SAG_RATIO : UNCONFIRMED_SAG_RATIO;
-  if (isShort && isConstant && sagRatio <= sagLimit) return 'stalled';
+  if (isShort && isConstant && sagRatio <= sagLimit && !hasSupplyChange(run, first)) return 'stalled';
   if (!run.followsStop || !isShort) return 'absent';
-  if (!run.isStartResolved) return 'unclear';
+  const maxResolutionS = run.endsInTrip ? MAX_TRIPPED_START_RESOLUTION_S : MAX_START_RESOLUTION_S;
+  if (run.startResolutionS > maxResolutionS) return 'unclear';
   const onsetPeakA = findFinitePeak(takeLeading(run.segments, MIN_SETTLING_TIME_S).map((early) => early.meanCurrentA));
   return hasLowPowerFactor || onsetPeakA >= STEP_ONSET_RATIO * meanCurrentA ? 'stalled' : 'unclear';
 }

@@ -10,3 +10,5 @@ export const STALL_CURRENT_PU = 2.5;
 export const LIGHT_LOAD_CURRENT_PU = 0.55;
 /** A locked rotor draws three similar currents; a short circuit or a transformer inrush usually does not. */
 export const MAX_STALL_UNBALANCE_PCT = 25;
+/** A current that stays constant for longer than this is a running current: a locked rotor would have tripped. */
+export const MAX_STALL_DURATION_S = 45;

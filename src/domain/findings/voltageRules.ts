@@ -35,10 +35,10 @@ const NONSTANDARD_BAND = { minV: 150, maxV: 190, nominalV: 230 };
 function getReferenceVoltageV({ run, baseline }: RuleContext): number {
   const initialV = baseline.meanVoltageV;
   if (initialV >= NONSTANDARD_BAND.minV && initialV <= NONSTANDARD_BAND.maxV) return NONSTANDARD_BAND.nominalV;
-  const idleRatio = initialV / run.idleVoltageV;
+  const idleRatio = initialV / run.preStartVoltageV;
   const hasChangedSinceIdle =
     idleRatio < MIN_RUNNING_TO_IDLE_RATIO || (idleRatio > OVERVOLTAGE_RATIO && idleRatio < 1 / DEAD_VOLTAGE_RATIO);
-  return run.followsStop && hasChangedSinceIdle ? run.idleVoltageV : initialV;
+  return hasChangedSinceIdle ? run.preStartVoltageV : initialV;
 }
 
 /** Returns the last undervoltage or overvoltage episode of `segments`, relative to `referenceV`. */

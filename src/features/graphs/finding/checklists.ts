@@ -81,6 +81,10 @@ export const INCONCLUSIVE_CHECKS: Record<InconclusiveReason, readonly string[]> 
   sensor_conflict: [CLAMP_CURRENTS, 'The current transformers, the voltage fuses and their wiring.'],
   brief_surge: ['The insulation resistance of the cable and the motor.', 'Whether the shaft turns freely by hand.'],
   incomplete_start: [RECORD_AGAIN, 'The start time, against the usual time for this machine.'],
+  stall_without_onset: [
+    'Whether the motor was starting or already running.',
+    'Whether the shaft turns freely by hand.',
+  ],
   load_rise: ['The current, against the motor’s nameplate.', 'Whether the process asked for more load at that time.'],
   load_drop: ['The water level and the inlet.', 'Whether a valve closed or the load came off at that time.'],
   light_load: FAULT_CHECKS.dry_run,

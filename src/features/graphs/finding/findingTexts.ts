@@ -135,6 +135,8 @@ function explainInconclusive({ reason, evidence }: InconclusiveFinding): string 
       return 'The current surged, but too briefly, too high or too unevenly for a stalled motor. It may be a short circuit.';
     case 'incomplete_start':
       return `${current}The recording does not show whether the motor reached full speed.`;
+    case 'stall_without_onset':
+      return `${current}The recording begins at this current, so it could be a jam or a start.`;
     case 'load_rise':
       return `${current}With no rated current, this could be an overload or a normal change of load.`;
     case 'load_drop':
