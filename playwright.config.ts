@@ -17,6 +17,8 @@ export default defineConfig({
     baseURL: PREVIEW_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // The simulator's overnight trip is at 02:14, which a change to summer time skips.
+    timezoneId: 'UTC',
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },

@@ -12,6 +12,7 @@ import { createStyles, SPACING, useTheme } from '@/ui/theme';
 import { createChartConfig, type ChartContent } from './chartConfig';
 import { CHART_PAGE_HTML } from './chartPageHtml.generated';
 import { summarizeChart } from './chartSummary';
+import { ImageExporter } from './imageExporter';
 import type { ChartImage, ChartView, PageMessage } from './messages';
 import { PageConnection } from './pageConnection';
 
@@ -19,7 +20,7 @@ import { PageConnection } from './pageConnection';
 const MAX_CONSECUTIVE_TERMINATIONS = 3;
 
 export interface ChartHandle {
-  /** Resolves to the drawing as it is on screen. Rejects before the first drawing, or when the page does not answer. */
+  /** Resolves to the drawing as it is on screen, or else to the first one. Rejects when the page does not answer. */
   exportImage(): Promise<ChartImage>;
 }
 
@@ -68,7 +69,9 @@ function HostedPage({ ref, view, onViewChange, onDrawn, onTerminate, ...content 
   const hostRef = useRef<ChartHostHandle>(null);
   const [connection, setConnection] = useState<PageConnection | null>(null);
   const [isDrawn, setIsDrawn] = useState(false);
+  const [imageExporter] = useState(() => new ImageExporter());
 
+  useEffect(() => () => imageExporter.rejectRequests('the page closed'), [imageExporter]);
   useEffect(() => () => connection?.close(), [connection]);
   useEffect(() => connection?.setView(view), [connection, view]);
   // Runs after every render; the connection sends only the differences.
@@ -78,12 +81,7 @@ function HostedPage({ ref, view, onViewChange, onDrawn, onTerminate, ...content 
     connection?.setSamples({ recording, channelIndexes: series.map(({ index }) => index), isLive: Boolean(live) });
   });
 
-  useImperativeHandle(ref, () => ({
-    exportImage: () =>
-      connection && isDrawn
-        ? connection.exportImage()
-        : Promise.reject(new Error('chart image export failed: the page has not drawn yet')),
-  }));
+  useImperativeHandle(ref, () => ({ exportImage: () => imageExporter.exportImage() }));
 
   function handleMessage(json: string): void {
     const message = JSON.parse(json) as PageMessage;
@@ -93,6 +91,7 @@ function HostedPage({ ref, view, onViewChange, onDrawn, onTerminate, ...content 
         break;
       case 'drawn':
         setIsDrawn(true);
+        imageExporter.receiveDrawn(() => connection?.requestImage());
         onDrawn();
         break;
       case 'viewChanged':
@@ -100,7 +99,7 @@ function HostedPage({ ref, view, onViewChange, onDrawn, onTerminate, ...content 
         onViewChange(message.view);
         break;
       case 'image':
-        connection?.receiveImage(message.image);
+        imageExporter.receiveImage(message.image);
         break;
     }
   }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,9 @@ export const CONTENT_PADDING = {
 
 /** Keeps a field's error line visible above the keyboard. */
 const KEYBOARD_CLEARANCE = 48;
+
+/** The height by which the screen's tallest toast so far overlaid its content. */
+const ToastClearanceContext = createContext(0);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -40,34 +43,29 @@ function ScreenToast({ bottomInset }: { bottomInset: number }): ReactElement | n
 }
 
 /**
- * A toast overlays the bottom, and the content gets padding to scroll above it. The padding outlasts the toast: its
- * removal would move scrolled content, and put another control under the user's finger.
+ * Ends a list in a screen that does not scroll, so that the list can scroll above a toast. The space outlasts the toast:
+ * its removal would move scrolled content, and put another control under the user's finger.
  */
+export function ToastSpacer(): ReactElement {
+  return <View style={{ height: use(ToastClearanceContext) }} />;
+}
+
 function ScrollingBody({ insetStyle, children }: BodyProps): ReactElement {
   const styles = useStyles();
-  const [maxToastHeight, setMaxToastHeight] = useState(0);
-  const paddingBottom = Math.max(insetStyle.paddingBottom, maxToastHeight);
   return (
-    <View style={styles.fill}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={styles.fill}
-        contentContainerStyle={[styles.grow, insetStyle, { paddingBottom }]}
-      >
-        <View style={[styles.grow, styles.scrollContent, styles.limitedWidth]}>{children}</View>
-      </KeyboardAwareScrollView>
-      <ToastOverlay
-        onLayout={({ nativeEvent }) => setMaxToastHeight(Math.max(maxToastHeight, nativeEvent.layout.height))}
-      >
-        <ScreenToast bottomInset={insetStyle.paddingBottom} />
-      </ToastOverlay>
-    </View>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={[styles.grow, insetStyle]}
+    >
+      <View style={[styles.grow, styles.scrollContent, styles.limitedWidth]}>{children}</View>
+      <ToastSpacer />
+    </KeyboardAwareScrollView>
   );
 }
 
-/** A toast overlays the bottom of the content, so a main action belongs in the footer. */
 function FixedBody({ insetStyle, children }: BodyProps): ReactElement {
   const styles = useStyles();
   return (
@@ -75,9 +73,6 @@ function FixedBody({ insetStyle, children }: BodyProps): ReactElement {
       <View style={[styles.fill, insetStyle]}>
         <View style={[styles.fill, styles.limitedWidth]}>{children}</View>
       </View>
-      <ToastOverlay>
-        <ScreenToast bottomInset={insetStyle.paddingBottom} />
-      </ToastOverlay>
     </KeyboardAvoidingView>
   );
 }
@@ -87,11 +82,24 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = footer ? 0 : insets.bottom;
+  const [toastClearance, setToastClearance] = useState(0);
   const Body = isScrollable ? ScrollingBody : FixedBody;
   return (
     <View style={styles.screen}>
       {header}
-      <Body insetStyle={{ ...sideInsets, paddingBottom: footer ? 0 : insets.bottom }}>{children}</Body>
+      <View style={styles.fill}>
+        <ToastClearanceContext value={toastClearance}>
+          <Body insetStyle={{ ...sideInsets, paddingBottom: bottomInset }}>{children}</Body>
+        </ToastClearanceContext>
+        <ToastOverlay
+          onLayout={({ nativeEvent }) =>
+            setToastClearance(Math.max(toastClearance, nativeEvent.layout.height - bottomInset))
+          }
+        >
+          <ScreenToast bottomInset={bottomInset} />
+        </ToastOverlay>
+      </View>
       {footer ? (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
           <View style={[styles.footerContent, styles.limitedWidth]}>{footer}</View>

@@ -58,7 +58,7 @@ export function ToastBar({ isInSheet = false, bottomInset = 0 }: ToastBarProps):
   );
 }
 
-/** Draws its toast over the bottom of the parent, so that no control moves when the toast appears or expires. */
+/** Draws its toast over the bottom of the parent, so that no control moves when the toast expires. */
 export function ToastOverlay(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
   const styles = useStyles();
   return <View {...props} style={styles.overlay} />;

@@ -259,6 +259,17 @@ test('exports the drawing as a PNG at three times its size', async ({ chart }) =
   expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1170, 1500]);
 });
 
+test('exports a current live chart like a stale one, with no "Now" label', async ({ chart }) => {
+  await chart.show({ recording: RECORDING, live: LIVE });
+  async function exportLiveChart(isStale: boolean) {
+    await chart.configure({ recording: RECORDING, live: { isStale } });
+    await chart.sendMessage({ type: 'exportImage' });
+    return chart.getLastMessage('image').image.dataUrl;
+  }
+
+  expect(await exportLiveChart(false)).toBe(await exportLiveChart(true));
+});
+
 test('receives a message on window, as on iOS', async ({ chart }) => {
   await chart.show({ recording: RECORDING });
   const message = { type: 'setView', view: { zoom: { timeRangeS: [1, 2], valueRanges: {} }, cursorTimesS: [] } };

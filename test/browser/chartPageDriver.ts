@@ -45,14 +45,19 @@ export class ChartPageDriver {
     await Promise.all([this.waitForMessage('ready'), this.page.goto('http://localhost/chart')]);
   }
 
+  /** Configures every channel of the recording, and sends no samples. Returns the series. */
+  async configure(content: Omit<ChartContent, 'series'>): Promise<ChartContent['series']> {
+    const series = createChartSeries(content.recording, classifyChannels(content.recording.channels));
+    const theme = { scheme: 'light', colors: PAGE_COLORS } as Theme;
+    await this.sendMessage({ type: 'configure', config: createChartConfig({ ...content, series }, theme, 1) });
+    return series;
+  }
+
   /** Shows every channel of the recording, and resolves once it is drawn. */
   async show(content: Omit<ChartContent, 'series'>): Promise<void> {
     const { recording, live } = content;
-    const series = createChartSeries(recording, classifyChannels(recording.channels));
-    const theme = { scheme: 'light', colors: PAGE_COLORS } as Theme;
-    this.queueMessage({ type: 'configure', config: createChartConfig({ ...content, series }, theme, 1) });
     // The drawing that follows `configure` must not be taken for that of the samples.
-    await this.waitUntilIdle();
+    const series = await this.configure(content);
     const drawing = this.waitForMessage('drawn');
     this.sampleSender.update({ recording, channelIndexes: series.map(({ index }) => index), isLive: Boolean(live) });
     await drawing;

@@ -1,6 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { connectToDevice, expect, getButton, openApp, openTab, pressButton, runOnSimulator, test } from './fixtures';
+import {
+  connectToDevice,
+  expect,
+  getButton,
+  openApp,
+  openTab,
+  pauseClock,
+  pressButton,
+  runOnSimulator,
+  test,
+} from './fixtures';
 
 const TAP_INTERVAL_MS = 250;
 const COMMAND_DELIVERY_MS = 2000;
@@ -17,7 +27,7 @@ test.beforeEach(async ({ page }) => {
 async function doubleTap(page: Page, target: Locator) {
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await pauseClock(page);
   await page.mouse.click(x + 0.8 * width, y + height - 2);
   await page.clock.runFor(TAP_INTERVAL_MS);
   await page.getByRole('dialog').first().waitFor();

@@ -5,6 +5,7 @@ import type { Simulator } from '../../dev/simulator/simulator';
 export { expect };
 
 const BUNDLE_TIMEOUT_MS = 150_000;
+const PAUSE_DELAY_MS = 500;
 
 function isExternalUrl({ protocol, hostname }: URL) {
   return /^(http|ws)s?:$/.test(protocol) && hostname !== 'localhost';
@@ -47,6 +48,12 @@ export async function runOnSimulator<Result, Argument>(
 ): Promise<Result> {
   const simulatorHandle = await page.evaluateHandle(() => window.devHandle.simulator);
   return simulatorHandle.evaluate(action, argument);
+}
+
+/** Pauses the page's timers. Call `page.clock.install()` before `openApp`. */
+export async function pauseClock(page: Page) {
+  // `pauseAt` rejects a time that has passed during the round trip, which a slow machine can take longer than any margin.
+  await expect(async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS)).toPass();
 }
 
 export function getButton(page: Page, name: string | RegExp) {

@@ -68,7 +68,8 @@ test('a saved live graph holds a PNG of the chart', async ({ page }) => {
   await expect.poll(() => getDrawnPanes(page), { timeout: 30_000 }).toHaveLength(2);
 
   await pressButton(page, 'Save');
-  await page.getByText('Saved to files').waitFor();
+  // The preview's view capture draws the page again in script, which is slow.
+  await page.getByText('Saved to files').waitFor({ timeout: 60_000 });
 
   const picture = await page.evaluate(async () => {
     const { fileStorage } = window.devHandle.services;

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pauseClock } from '../browser/fixtures';
 import { setFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Covers the layout passes and chart redraws that follow a resize or a theme change. */
 const SETTLE_TIME_MS = 250;
 const LAYOUT_PASS_COUNT = 3;
-const PAUSE_DELAY_MS = 500;
 const HIDE_SIMULATOR_HANDLE_CSS = '[aria-label="Open simulator panel"] { display: none !important; }';
 
 /** Safe-area insets, as on an iPhone. */
@@ -67,8 +67,7 @@ export async function captureState(page: Page, name: string, layoutNames = DEFAU
 
 /** Like `captureState`, with the page's timers paused. Call `page.clock.install()` before `openApp`. */
 export async function captureFrozenState(page: Page, name: string, layoutNames = DEFAULT_LAYOUT_NAMES) {
-  // The clock can pause only at a time in its future.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
+  await pauseClock(page);
   await captureLayouts(page, name, layoutNames, async () => {
     // react-native-web calls onLayout from a timer, and each call can cause another layout pass.
     for (let passIndex = 0; passIndex < LAYOUT_PASS_COUNT; passIndex++) {

@@ -2,7 +2,16 @@ import { writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
+import {
+  connectToDevice,
+  getButton,
+  openApp,
+  openTab,
+  pauseClock,
+  pressButton,
+  runOnSimulator,
+  test,
+} from '../browser/fixtures';
 import { createCfg } from '../helpers/comtradeFixtures';
 import { createGraphContent, CRUSHER } from '../helpers/fileSamples';
 import { createMotorRecording } from '../helpers/motorRecording';
@@ -131,7 +140,7 @@ test('graphs: a loading and an empty trip list', async ({ page }) => {
   await openApp(page);
   await connectToDevice(page);
   await runOnSimulator(page, ({ device }) => void (device.firmware.trips = []));
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+  await pauseClock(page);
   await openTab(page, 'Graphs');
   await captureState(page, 'graphs-trip-list-loading');
   await page.clock.resume();
@@ -159,7 +168,7 @@ test('graphs: live', async ({ page }) => {
   await page.getByText('No live values').waitFor();
   await captureFrozenState(page, 'graphs-live-failed');
 
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+  await pauseClock(page);
   await pressButton(page, 'Retry');
   await captureState(page, 'graphs-live-waiting');
   await page.clock.resume();

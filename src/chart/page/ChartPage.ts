@@ -94,19 +94,20 @@ export class ChartPage implements GestureTarget {
     });
   }
 
-  private draw(): void {
+  private draw({ isForExport = false } = {}): void {
     const scene = this.getScene();
     if (!scene) return;
     this.container.style.backgroundColor = scene.config.colors.background;
     const { clientWidth, clientHeight } = this.container;
     if (clientWidth !== this.chart.getWidth() || clientHeight !== this.chart.getHeight()) this.chart.resize();
-    this.chart.setOption(createOption(scene, this.view));
+    const endsNow = !isForExport && scene.config.live?.isStale === false && this.view.zoom === null;
+    this.chart.setOption(createOption(scene, this.view, endsNow));
     this.sendMessage({ type: 'drawn', panes: scene.panes.map(({ frame }) => frame) });
   }
 
   private exportImage(): void {
-    // The latest messages may still be waiting for their animation frame.
-    this.draw();
+    // The latest messages may still be waiting for their animation frame, and a saved picture has no "Now".
+    this.draw({ isForExport: true });
     const dataUrl = this.chart.getDataURL({
       type: 'png',
       pixelRatio: EXPORT_PIXEL_RATIO,
@@ -116,5 +117,6 @@ export class ChartPage implements GestureTarget {
       type: 'image',
       image: { dataUrl, width: this.chart.getWidth(), height: this.chart.getHeight() },
     });
+    this.scheduleDraw();
   }
 }

@@ -14,11 +14,10 @@ function createLayer(children: ChartElement[]): ChartElement {
   return { type: 'group', $mergeChildren: false, children };
 }
 
-function createLayers(scene: Scene, view: ChartView): ChartElement[] {
+function createLayers(scene: Scene, view: ChartView, endsNow: boolean): ChartElement[] {
   const { config, data, panes } = scene;
   const lastFrame = panes[panes.length - 1]?.frame;
   if (!lastFrame) return [];
-  const endsNow = config.live !== null && !config.live.isStale && view.zoom === null;
   const buckets = createBuckets(data.timesS, lastFrame.timeRangeS, Math.ceil(lastFrame.width));
   return [
     createLayer(panes.flatMap(({ frame }) => createValueAxis(config, frame))),
@@ -33,8 +32,8 @@ function createLayers(scene: Scene, view: ChartView): ChartElement[] {
  * Returns one custom series in CSS pixels of the page. It draws the axes too: the scene has already laid them out, and
  * the grid component would repeat that work at every zoom step.
  */
-export function createOption(scene: Scene, view: ChartView): ComposeOption<CustomSeriesOption> {
-  const children = createLayers(scene, view);
+export function createOption(scene: Scene, view: ChartView, endsNow: boolean): ComposeOption<CustomSeriesOption> {
+  const children = createLayers(scene, view, endsNow);
   return {
     animation: false,
     series: {

@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
+import { ToastSpacer } from '@/ui/Screen';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SPACING } from '@/ui/theme';
 import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
@@ -96,6 +97,7 @@ export function FileList({ files, ...rowProps }: FileListProps): ReactElement {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      ListFooterComponent={ToastSpacer}
     />
   );
 }

@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { useSessionState } from '@/session/SessionContext';
 import { SegmentedControl } from '@/ui/SegmentedControl';
+import { useIsShortWindow } from '@/ui/useIsShortWindow';
 import { useKeepAwakeWhile } from '@/ui/useKeepAwakeWhile';
 
 import { DeviceScreen } from '../dashboard/DeviceScreen';
-import { LiveScreen } from './live/LiveScreen';
+import { LivePanel } from './live/LivePanel';
+import { LiveSaveButton } from './live/LiveSaveButton';
+import { useSaveLiveGraph } from './live/useSaveLiveGraph';
 import { TripsPanel } from './trips/TripsPanel';
 
 const MODE_OPTIONS = [
@@ -19,6 +22,9 @@ export function GraphsScreen(): ReactElement {
   const [mode, setMode] = useState<Mode>('pre_trip');
   const [wasLiveOpened, setWasLiveOpened] = useState(false);
   const isDisconnected = useSessionState((state) => state.link === 'disconnected');
+  const saver = useSaveLiveGraph();
+  // In a short window a footer would take the chart's height, so Save moves to the top row.
+  const isShortWindow = useIsShortWindow();
   // The collection continues on Pre-trip and on other tabs, and a locked screen would interrupt it.
   useKeepAwakeWhile(wasLiveOpened && !isDisconnected);
 
@@ -29,10 +35,13 @@ export function GraphsScreen(): ReactElement {
 
   // It scrolls with each panel, because a small phone has no height to spare above a chart.
   const modeSelector = <SegmentedControl label="Graph" options={MODE_OPTIONS} value={mode} onChange={selectMode} />;
-  if (mode === 'live') return <LiveScreen modeSelector={modeSelector} />;
   return (
-    <DeviceScreen isScrollable={false}>
-      <TripsPanel modeSelector={modeSelector} />
+    <DeviceScreen isScrollable={false} footer={mode === 'live' && !isShortWindow && <LiveSaveButton saver={saver} />}>
+      {mode === 'live' ? (
+        <LivePanel modeSelector={modeSelector} saver={saver} showsSaveButton={isShortWindow} />
+      ) : (
+        <TripsPanel modeSelector={modeSelector} />
+      )}
     </DeviceScreen>
   );
 }

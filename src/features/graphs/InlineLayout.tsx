@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View, type GestureResponde
 
 import { MAX_CHART_FONT_SCALE } from '@/chart/chartConfig';
 import { Card } from '@/ui/Card';
-import { CONTENT_PADDING } from '@/ui/Screen';
+import { CONTENT_PADDING, ToastSpacer } from '@/ui/Screen';
 import { SPACING } from '@/ui/theme';
 import { useIsShortWindow } from '@/ui/useIsShortWindow';
 
@@ -55,7 +55,12 @@ export function InlineLayout({ above, readouts, chart, paneCount, below }: Inlin
           {chart}
         </View>
       </Card>
-      {below}
+      {below ? (
+        <View>
+          <View style={styles.below}>{below}</View>
+          <ToastSpacer />
+        </View>
+      ) : null}
     </ScrollView>
   );
 }
@@ -66,4 +71,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: 0, paddingVertical: SPACING.xs, overflow: 'hidden' },
   readouts: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   chart: { flexGrow: 1 },
+  below: { gap: SPACING.sm },
 });

@@ -343,6 +343,20 @@ describe('image export', () => {
     expect(image.legend[1]).toEqual({ name: 'IB', unit: 'A', color: 'phaseB' });
   });
 
+  test('waits for the first drawing before it asks the page for an image', async () => {
+    const { host, ref } = await renderView({}, { isResponsive: false });
+    const pageImage = { dataUrl: FAKE_CHART_DATA_URL, width: 358, height: 300 };
+    const image = ref.current.exportImage();
+
+    await host.sendPageMessage({ type: 'ready' });
+    expect(host.getMessages('exportImage')).toHaveLength(0);
+    await host.sendPageMessage({ type: 'drawn', panes: [] });
+    expect(host.getMessages('exportImage')).toHaveLength(1);
+    await host.sendPageMessage({ type: 'image', image: pageImage });
+
+    expect(await image).toMatchObject(pageImage);
+  });
+
   test('rejects when the page dies before it answers', async () => {
     const { host, ref } = await renderView({}, { isResponsive: false });
     await host.sendPageMessage({ type: 'ready' });

@@ -28,7 +28,7 @@ export interface RecordingImage extends ChartImage {
 }
 
 export interface RecordingViewHandle {
-  /** Resolves to the chart as it is on screen. Rejects when no chart is drawn. */
+  /** Resolves to the chart as it is on screen. Rejects when no chart is shown. */
   exportImage(): Promise<RecordingImage>;
 }
 

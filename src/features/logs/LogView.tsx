@@ -9,6 +9,7 @@ import { CardRow } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { formatDayLabel } from '@/ui/formatTime';
+import { ToastSpacer } from '@/ui/Screen';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { Skeleton } from '@/ui/Skeleton';
 import { SPACING } from '@/ui/theme';
@@ -125,7 +126,12 @@ export function LogView({
           </View>
         }
         ListEmptyComponent={<NoEvents filter={filter} completeness={completeness} />}
-        ListFooterComponent={<View style={styles.section}>{footer}</View>}
+        ListFooterComponent={
+          <>
+            <View style={styles.section}>{footer}</View>
+            <ToastSpacer />
+          </>
+        }
       />
       {openEvent && (
         <EventSheet

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { Recording } from '@/domain/recording';
@@ -12,7 +12,9 @@ import { GraphPicture, type GraphPictureProps } from './GraphPicture';
 
 const IMAGE_LOAD_TIMEOUT_MS = 5000;
 
-interface LiveGraphSaver {
+export interface LiveGraphSaver {
+  /** The caller passes it to the `RecordingView` whose chart is saved. */
+  recordingViewRef: RefObject<RecordingViewHandle | null>;
   /** Saves the samples and a picture of the chart as one file. Shows the result as a toast. */
   saveGraph: (recording: Recording) => void;
   isSaving: boolean;
@@ -20,7 +22,8 @@ interface LiveGraphSaver {
   picture: ReactElement | null;
 }
 
-export function useSaveLiveGraph(recordingViewRef: RefObject<RecordingViewHandle | null>): LiveGraphSaver {
+export function useSaveLiveGraph(): LiveGraphSaver {
+  const recordingViewRef = useRef<RecordingViewHandle>(null);
   const { captureView } = useServices();
   const { saveFile } = useSaveFile();
   const { runTask } = useExclusiveTask();
@@ -55,6 +58,7 @@ export function useSaveLiveGraph(recordingViewRef: RefObject<RecordingViewHandle
   }
 
   return {
+    recordingViewRef,
     saveGraph: (recording) => runTask(() => saveRecording(recording)),
     isSaving,
     picture: pictureProps && <GraphPicture {...pictureProps} />,

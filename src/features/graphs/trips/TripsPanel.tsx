@@ -16,7 +16,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { formatCount } from '@/ui/formatNumber';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { CONTENT_PADDING } from '@/ui/Screen';
+import { CONTENT_PADDING, ToastSpacer } from '@/ui/Screen';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
@@ -58,6 +58,7 @@ function TripList({ headers, footer }: { headers: readonly TripHeader[]; footer:
         ))}
       </CardGroup>
       <View style={styles.footer}>{footer}</View>
+      <ToastSpacer />
     </View>
   );
 }

@@ -16,7 +16,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { formatDate, preventLineBreaks } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
-import { CONTENT_PADDING, Screen } from '@/ui/Screen';
+import { CONTENT_PADDING, Screen, ToastSpacer } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
@@ -74,6 +74,7 @@ export function SettingsFilePicker({ subtitle, files, onPick }: SettingsFilePick
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={CONTENT_PADDING}
+            ListFooterComponent={ToastSpacer}
           />
         </>
       ) : (
