@@ -10,7 +10,7 @@ import {
   type RuleResult,
 } from './rule';
 import { getInterval, getSpanS, type Segment } from './segments';
-import { LIGHT_LOAD_CURRENT_PU } from './thresholds';
+import { LIGHT_LOAD_CURRENT_PU, LOW_POWER_FACTOR } from './thresholds';
 
 /** A `probable` drop is a dry run when the motor is then switched off, and a `possible` drop when it trips. */
 type LoadDrop = 'certain' | 'probable' | 'possible' | 'none';
@@ -77,7 +77,7 @@ function mayBeEndOfStart({ run, start, baseline }: RuleContext, episode: readonl
 
 /** The power, or without it the current, falls and stays low. */
 export function detectDryRun(context: RuleContext): RuleResult {
-  const { run, start } = context;
+  const { run, start, baseline } = context;
   const episode = findEpisode(
     start.running,
     DRY_RUN_PERSISTENCE,
@@ -91,7 +91,9 @@ export function detectDryRun(context: RuleContext): RuleResult {
   const drop = classifyLoadDrop(context, finding.evidence.during);
   const isConfirmed = endsInShutdown(context, episode) && getSpanS(episode) >= MIN_PROBABLE_DROP_S;
   const isDry = drop === 'certain' || (drop === 'probable' && isConfirmed);
-  return isDry && !mayBeEndOfStart(context, episode) ? finding : reportInconclusive('load_drop', context, episode);
+  // A motor with a low power factor was still starting or barely loaded, so its pump was not moving water.
+  const isBaselineDoubtful = baseline.powerFactor < LOW_POWER_FACTOR || mayBeEndOfStart(context, episode);
+  return isDry && !isBaselineDoubtful ? finding : reportInconclusive('load_drop', context, episode);
 }
 
 /** A pump that is dry from its start looks like a healthy unloaded motor, so only a trip makes it suspect. */

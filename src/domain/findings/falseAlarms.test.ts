@@ -132,6 +132,15 @@ test('a rise of 3 s before a stop is not an overload without a rated current', (
   expect(findCause([RUNNING, { durationS: 3, currentA: 19 }, STOPPED], CURRENTS_ONLY)).toBe('inconclusive');
 });
 
+test('a drop of the power from a low power factor is not a dry run', () => {
+  const stages = [
+    { durationS: 10, currentA: 7, powerFactor: 0.53 },
+    { durationS: 10, currentA: 5.8, powerFactor: 0.2 },
+  ];
+
+  expect(findCause(stages)).toBe('inconclusive');
+});
+
 test('a drop to 63% of the current for 2 s before a stop is not a dry run', () => {
   expect(findCause([RUNNING, { durationS: 2, currentA: 7.9 }, STOPPED], CURRENTS_ONLY)).toBe('inconclusive');
 });
