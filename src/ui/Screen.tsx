@@ -43,8 +43,9 @@ function ScreenToast({ bottomInset }: { bottomInset: number }): ReactElement | n
 }
 
 /**
- * Ends a list in a screen that does not scroll, so that the list can scroll above a toast. The space outlasts the toast:
- * its removal would move scrolled content, and put another control under the user's finger.
+ * Ends scrollable content, so that it can scroll above a toast. A scrollable `Screen` adds it; any other needs it in its
+ * own list. The space outlasts the toast: its removal would move scrolled content, and put another control under the
+ * user's finger.
  */
 export function ToastSpacer(): ReactElement {
   return <View style={{ height: use(ToastClearanceContext) }} />;

@@ -94,7 +94,7 @@ export class ChartPage implements GestureTarget {
     });
   }
 
-  private draw({ isForExport = false } = {}): void {
+  private draw({ isForExport = false }: { isForExport?: boolean } = {}): void {
     const scene = this.getScene();
     if (!scene) return;
     this.container.style.backgroundColor = scene.config.colors.background;
