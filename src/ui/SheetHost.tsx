@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, use, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface SheetStack {
@@ -48,7 +48,8 @@ export function useIsSheetCovered(): boolean {
   const { sheetIds, setSheetIds } = stack;
   const sheetId = useId();
 
-  useEffect(() => {
+  // After a passive effect, the sheet and the controls behind it would both be accessible until the next render.
+  useLayoutEffect(() => {
     setSheetIds((ids) => [...ids, sheetId]);
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [setSheetIds, sheetId]);

@@ -63,10 +63,27 @@ test('the controls of a confirmation have a name and a full touch target', async
   await expectAccessibleControls(page, 'Start with delay');
 });
 
+test('the screen is hidden from a screen reader in the same update that shows a sheet', async ({ page }) => {
+  await openApp(page);
+  await connectToDevice(page);
+  await page.getByRole('tab', { name: 'Control' }).evaluate((tab) => {
+    window.isHiddenWithSheet = new Promise((resolve) => {
+      new MutationObserver(() => {
+        if (document.querySelector('[role=dialog]')) resolve(tab.closest('[aria-hidden=true]') !== null);
+      }).observe(document.body, { childList: true, subtree: true });
+    });
+  });
+
+  await pressButton(page, 'Stop Well 3 pump');
+
+  expect(await page.evaluate(() => window.isHiddenWithSheet)).toBe(true);
+});
+
 test('the controls of Saved files have a name and a full touch target', async ({ page }) => {
   await openApp(page);
   await connectToDevice(page);
   await pressButton(page, 'Save status');
+  await page.getByText('Saved to files').waitFor();
   await pressButton(page, 'Saved files');
   await getButton(page, /^Status \d/).waitFor();
   await expectAccessibleControls(page, 'list');

@@ -4,10 +4,12 @@ import {
   connectToDevice,
   expect,
   getButton,
+  getSheetButton,
   openApp,
   openTab,
   pauseClock,
   pressButton,
+  pressSheetButton,
   runOnSimulator,
   test,
 } from './fixtures';
@@ -62,9 +64,9 @@ test('a later tap on the backdrop closes a sheet', async ({ page }) => {
 test("a double tap on Stop's confirmation does not confirm the sheet below", async ({ page }) => {
   await openTab(page, 'Control');
   await pressButton(page, 'Block');
-  await pressButton(page, 'Stop Well 3 pump');
+  await pressSheetButton(page, 'Stop Well 3 pump');
 
-  await doubleTap(page, getButton(page, 'Stop'));
+  await doubleTap(page, getSheetButton(page, 'Stop'));
 
   expect(await runOnSimulator(page, ({ device }) => device.controlRequests.map(({ action }) => action))).toEqual([
     'stop',

@@ -6,6 +6,18 @@ export { expect };
 
 const BUNDLE_TIMEOUT_MS = 150_000;
 const PAUSE_DELAY_MS = 500;
+/** Set the variable to about 300 to expose a test, or a screen, that depends on the timing of React's renders. */
+const MAX_RENDER_DELAY_MS = Number(process.env.MAX_RENDER_DELAY_MS ?? 0);
+
+/** Runs in the page. Delays half of the tasks of React's scheduler, which posts them through a `MessageChannel`. */
+function delayRenders(maxDelayMs: number) {
+  const { postMessage } = MessagePort.prototype;
+  // `page.clock` replaces the global function later.
+  const realSetTimeout = window.setTimeout.bind(window);
+  MessagePort.prototype.postMessage = function (...args) {
+    realSetTimeout(() => postMessage.apply(this, args), Math.random() < 0.5 ? 0 : Math.random() * maxDelayMs);
+  };
+}
 
 function isExternalUrl({ protocol, hostname }: URL) {
   return /^(http|ws)s?:$/.test(protocol) && hostname !== 'localhost';
@@ -25,6 +37,7 @@ export const test = baseTest.extend<{ guardPage: void }>({
       await context.routeWebSocket(/./, (socket) => {
         if (isExternalUrl(new URL(socket.url()))) problems.add(`external socket: ${socket.url()}`);
       });
+      if (MAX_RENDER_DELAY_MS > 0) await context.addInitScript(delayRenders, MAX_RENDER_DELAY_MS);
 
       await runTest();
 
@@ -62,6 +75,18 @@ export function getButton(page: Page, name: string | RegExp) {
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
+}
+
+/**
+ * Finds a button of the top sheet. A sheet opens a render after the press, and until then `getButton` would resolve to
+ * a button of the same name on the screen.
+ */
+export function getSheetButton(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+export async function pressSheetButton(page: Page, name: string) {
+  await getSheetButton(page, name).click();
 }
 
 export async function openTab(page: Page, name: string) {

@@ -10,6 +10,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  pressSheetButton,
   saveDownload,
   test,
 } from './fixtures';
@@ -43,14 +44,14 @@ async function saveFile(page: Page, buttonName: string, expectedName: RegExp) {
 
 async function confirmWithPassword(page: Page, buttonName: string) {
   await page.getByLabel('Device password').fill(DEFAULT_PASSWORD);
-  await pressButton(page, buttonName);
+  await pressSheetButton(page, buttonName);
 }
 
 /** Starts the motor on a connection that has accepted the password. */
 async function startMotor(page: Page) {
   await openTab(page, 'Control');
   await pressButton(page, 'Start');
-  await page.getByRole('dialog').getByRole('button', { name: 'Start' }).click();
+  await pressSheetButton(page, 'Start');
   await expectDeviceState(page, 'Running');
 }
 

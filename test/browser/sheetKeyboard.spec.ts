@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { connectToDevice, expect, getButton, openApp, openTab, pressButton, test } from './fixtures';
+import {
+  connectToDevice,
+  expect,
+  getSheetButton,
+  openApp,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  test,
+} from './fixtures';
 
 /** What a keyboard leaves of a 320 × 568 screen. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 315 };
@@ -19,13 +28,13 @@ test('a sheet keeps the focused field and the confirm button above the keyboard'
   await typeWrongPassword(page);
 
   await expect(page.getByLabel('Device password')).toBeInViewport({ ratio: 1 });
-  await expect(getButton(page, 'Start with delay')).toBeInViewport({ ratio: 1 });
+  await expect(getSheetButton(page, 'Start with delay')).toBeInViewport({ ratio: 1 });
 });
 
 test("a sheet shows a field's error above the keyboard", async ({ page }) => {
   await typeWrongPassword(page);
 
-  await pressButton(page, 'Start with delay');
+  await pressSheetButton(page, 'Start with delay');
 
   await expect(page.getByText(/^Wrong password/)).toBeInViewport({ ratio: 1 });
 });
@@ -53,7 +62,7 @@ test('a review with two risks shows its warning, the password field and Stop wit
 
   await expect(page.getByLabel('Device password')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText(/^This switches a protection off/)).toBeInViewport({ ratio: 1 });
-  await expect(getButton(page, 'Stop Well 3 pump')).toBeInViewport({ ratio: 1 });
+  await expect(getSheetButton(page, 'Stop Well 3 pump')).toBeInViewport({ ratio: 1 });
 });
 
 test("a confirmation with a warning shows the device's serial number in landscape", async ({ page }) => {

@@ -4,10 +4,12 @@ import {
   connectToDevice,
   expect,
   getButton,
+  getSheetButton,
   openApp,
   openTab,
   pauseClock,
   pressButton,
+  pressSheetButton,
   runOnSimulator,
   test,
 } from './fixtures';
@@ -19,9 +21,9 @@ const ERROR_VISIBILITY_TIME_MS = 7000;
 async function showErrorToast(page: Page) {
   await runOnSimulator(page, ({ device }) => device.refuseNextRequest('control', 'unknown_command'));
   await pressButton(page, 'Stop Well 3 pump');
-  await getButton(page, 'Stop').click({ trial: true });
+  await getSheetButton(page, 'Stop').click({ trial: true });
   await pauseClock(page);
-  await pressButton(page, 'Stop');
+  await pressSheetButton(page, 'Stop');
   await expect(async () => {
     await page.clock.runFor(CLOCK_STEP_MS);
     expect(await page.getByRole('dialog').count()).toBe(0);
@@ -106,6 +108,7 @@ test.describe('the live graph', () => {
 
   test('the full-screen controls do not move when a toast disappears', async ({ page }) => {
     await pressButton(page, 'Full screen');
+    await page.getByRole('heading', { name: 'Live graph' }).waitFor();
     await showErrorToast(page);
 
     await expectNoMoveAtExpiry(page, page.getByRole('checkbox', { name: 'Powers' }));

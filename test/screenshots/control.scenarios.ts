@@ -1,4 +1,13 @@
-import { connectToDevice, expect, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
+import {
+  connectToDevice,
+  expect,
+  openApp,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  runOnSimulator,
+  test,
+} from '../browser/fixtures';
 import { captureFrozenState, captureState, INPUT_LAYOUT_NAMES } from './capture';
 
 test.beforeEach(async ({ page }) => {
@@ -15,7 +24,7 @@ test('control commands', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Stop');
   await captureState(page, 'control-confirm-stop');
-  await pressButton(page, 'Stop');
+  await pressSheetButton(page, 'Stop');
   await page.getByText('Stop accepted').waitFor();
   await captureFrozenState(page, 'control-stopped');
 });
@@ -27,11 +36,11 @@ test('control delayed start', async ({ page }) => {
   await captureState(page, 'control-delay-invalid', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Delay', { exact: true }).fill('600');
   await page.getByLabel('Device password').fill('1111');
-  await pressButton(page, 'Start with delay');
+  await pressSheetButton(page, 'Start with delay');
   await page.getByText(/^Wrong password/).waitFor();
   await captureState(page, 'control-wrong-password', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Device password').fill('0042');
-  await pressButton(page, 'Start with delay');
+  await pressSheetButton(page, 'Start with delay');
   await page.getByRole('progressbar').waitFor();
   await page.clock.runFor(4000);
   await captureState(page, 'control-countdown');
@@ -54,7 +63,7 @@ test('control password lock', async ({ page }) => {
   await pressButton(page, 'Start');
   for (const expectedError of [/2\stries left/, /1\stry left/, /Try again in/]) {
     await page.getByLabel('Device password').fill('1111');
-    await pressButton(page, 'Start');
+    await pressSheetButton(page, 'Start');
     await page.getByText(expectedError).waitFor();
   }
   await captureFrozenState(page, 'control-password-locked', INPUT_LAYOUT_NAMES);
@@ -63,7 +72,7 @@ test('control password lock', async ({ page }) => {
 test('control problems', async ({ page }) => {
   await runOnSimulator(page, ({ faults }) => faults.loseNextResponse('control'));
   await pressButton(page, 'Block');
-  await pressButton(page, 'Block');
+  await pressSheetButton(page, 'Block');
   await page
     .getByText(/the device reported/)
     .last()

@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { DEFAULT_PASSWORD } from '../../dev/simulator/deviceConfig';
-import { connectToDevice, getButton, openApp, openTab, pressButton, runOnSimulator, test } from '../browser/fixtures';
+import {
+  connectToDevice,
+  getButton,
+  openApp,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  runOnSimulator,
+  test,
+} from '../browser/fixtures';
 import { captureFrozenState, captureState, INPUT_LAYOUT_NAMES } from './capture';
 import { LONG_DEVICE_NAME, replaceDevice } from './replaceDevice';
 
@@ -28,7 +37,7 @@ test('logging: idle, edits, start, recording and link lost', async ({ page }) =>
   await pressButton(page, 'Start recording');
   await captureState(page, 'logging-start', INPUT_LAYOUT_NAMES);
   await page.getByLabel('Device password').fill(DEFAULT_PASSWORD);
-  await page.getByRole('dialog').getByRole('button', { name: 'Start recording' }).click();
+  await pressSheetButton(page, 'Start recording');
   await page.getByText('Recording started').waitFor();
   await page.getByText('Recording started').waitFor({ state: 'hidden' });
   await getButton(page, 'Stop recording').scrollIntoViewIfNeeded();
@@ -54,7 +63,7 @@ test('logging: write, stop and unknown outcome', async ({ page }) => {
     device.requestReceived.subscribe(({ command }) => command === 'startLogging' && device.setInRange(false));
   });
   await pressButton(page, 'Start recording');
-  await page.getByRole('dialog').getByRole('button', { name: 'Start recording' }).click();
+  await pressSheetButton(page, 'Start recording');
   await getButton(page, 'Reconnect').waitFor({ timeout: 60_000 });
   await page.getByText('Recording state unknown').scrollIntoViewIfNeeded();
   await captureState(page, 'logging-unknown');
