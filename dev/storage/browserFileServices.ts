@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import { captureView } from '@/platform/captureView';
 import type { PickedFile, SharedFile } from '@/services/files';
 import type { Services } from '@/services/services';
@@ -44,6 +46,18 @@ async function printToPdf(html: string): Promise<Uint8Array> {
   return createPlaceholderPdf();
 }
 
+/**
+ * react-native-web draws an `Image` as a CSS background behind a transparent `<img>`. The browser implementation of
+ * react-native-view-shot captures a background at one pixel per CSS pixel, and an `<img>` at its full resolution.
+ */
+function captureViewWithSharpImages(view: View): Promise<Uint8Array> {
+  for (const image of (view as unknown as HTMLElement).querySelectorAll('img')) {
+    image.style.opacity = '1';
+    image.style.zIndex = '0';
+  }
+  return captureView(view);
+}
+
 /** The browser's services for the database and files. A reload of the page discards their data. */
 export const browserFileServices = {
   openDatabase: () => openMemoryDatabase(),
@@ -51,6 +65,5 @@ export const browserFileServices = {
   shareFile: downloadFile,
   pickFiles,
   printToPdf,
-  // react-native-view-shot has its own browser implementation.
-  captureView,
+  captureView: captureViewWithSharpImages,
 } satisfies Partial<Services>;
