@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, type CSSProperties, type ReactElement } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 
 import type { ChartHostProps } from '../src/services/chartHost';
 
@@ -16,7 +16,8 @@ export function IframeChartHost({ ref, html, onMessage }: ChartHostProps): React
     [],
   );
 
-  useEffect(() => {
+  // The page can post its first message before a passive effect runs.
+  useLayoutEffect(() => {
     function handleMessage({ source, data }: MessageEvent<string>): void {
       if (source === iframeRef.current?.contentWindow) onMessage(data);
     }

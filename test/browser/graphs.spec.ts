@@ -41,6 +41,7 @@ test('acceptance check 10: a pinch zooms both axes of a trip graph, and reset re
   const fullRanges = await getAxisRanges(page);
   expect(fullRanges[0].timeRangeS).toEqual([-59, 0.98]);
 
+  await page.locator('[role=img][aria-busy=false]').waitFor();
   await page.getByTitle('Chart').scrollIntoViewIfNeeded();
   const chartBox = await page.getByTitle('Chart').boundingBox();
   const [{ left, top, width, height }] = await getDrawnPanes(page);

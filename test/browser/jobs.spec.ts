@@ -117,6 +117,7 @@ test('job 1: a technician finds why a pump tripped, saves the evidence, starts i
     await page.getByLabel('Notes').fill('Replaced the fuse of phase B.');
     await page.getByRole('checkbox', { name: 'Phase loss', checked: true }).waitFor();
     expect(await saveDownload(page, 'Create report')).toMatch(/Service report.*\.pdf$/);
+    await getText(page, /^Saved as /).waitFor();
     await pressButton(page, 'Back');
     await shareAllFiles(page);
     await expect(getText(page, '4 selected')).toBeVisible();

@@ -106,6 +106,8 @@ test('graphs: a download, and its failures', async ({ page }) => {
   await page.clock.install();
   await openApp(page);
   await connectToDevice(page);
+  // The settings are read with `readRecords` too, and would take the refusal.
+  await page.getByText(/of rated$/).waitFor();
   await runOnSimulator(page, ({ device }) => device.refuseNextRequest('readRecords', 'not_in_this_state'));
   await openTab(page, 'Graphs');
   await page.getByText('The trips could not be read').waitFor();
