@@ -12,7 +12,7 @@ export const REFUSAL_REASON_LABELS = {
   local_control_only: 'The device is set to local control only',
   recording: 'The device is recording',
   no_such_record: 'The device no longer has this record',
-  not_in_this_state: 'The device does not accept this in its present state',
+  not_in_this_state: 'The device does not accept this in its present state. Check its state, then try again',
 } as const;
 
 export type RefusalReason = ReportedEnum<keyof typeof REFUSAL_REASON_LABELS>;

@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isDisabled && styles.disabled]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -36,8 +36,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">
+            <View style={[styles.thumb, isSelected ? styles.selectedThumb : isDisabled && styles.disabled]}>
+              <Text variant="bodyStrong" color={isSelected && !isDisabled ? 'text' : 'textSecondary'} align="center">
                 {option.label}
               </Text>
             </View>

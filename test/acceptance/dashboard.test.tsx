@@ -23,6 +23,15 @@ test('shows the type, the firmware, both states and the link', async () => {
   }
 });
 
+test('says that "off" is the state of the load, not of the device state beside it', async () => {
+  const { device } = await renderConnectedApp();
+
+  device.executeControl('block');
+  await advanceTime(2000);
+
+  expect(screen.getByText('Load off')).toBeOnTheScreen();
+});
+
 test('has six tabs', async () => {
   await renderConnectedApp();
 

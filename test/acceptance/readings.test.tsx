@@ -75,7 +75,7 @@ test('disables Save status, with the reason, while the status is stale', async (
   await advanceTime(3100);
 
   expect(screen.getByRole('button', { name: 'Save status' })).toBeDisabled();
-  expect(screen.getByText('There are no current readings to save.')).toBeOnTheScreen();
+  expect(screen.getByText('There are no live readings to save.')).toBeOnTheScreen();
 });
 
 test('opens Saved files, and stays connected', async () => {

@@ -82,7 +82,7 @@ describe('from the device', () => {
     app.device.setInRange(false);
     await advanceTime(6000);
 
-    expect(await createReport(app)).toContain('Readings The device sent no current readings');
+    expect(await createReport(app)).toContain('Readings The device sent no live readings');
   });
 
   test('Cancel ends a download and prints nothing', async () => {

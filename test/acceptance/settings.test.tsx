@@ -334,6 +334,17 @@ describe('writing', () => {
     expect(screen.queryByLabelText('Device password')).toBeNull();
   });
 
+  test('says what Revert does after a write that was applied in part', async () => {
+    const { device } = await renderGroup('Current');
+    device.clampNextWrite('currentUnbalanceLimit', 15);
+    await editNumber('Rated current', '14.5');
+    await editNumber('Current unbalance limit', '25');
+
+    await writeChanges();
+
+    expect(screen.getByText('Revert undoes what changed')).toBeOnTheScreen();
+  });
+
   test('flags a value that the device did not take', async () => {
     const { device } = await renderGroup('Current');
     device.clampNextWrite('currentUnbalanceLimit', 15);
@@ -399,6 +410,12 @@ describe('settings files', () => {
       145, 1, 20,
     ]);
     expect(screen.getByText('This device allows 1–60 s')).toBeOnTheScreen();
+  });
+
+  test('says that Apply skips the values out of range', async () => {
+    await renderComparison({ settings: { ratedCurrent: 145, dryRunDelay: 90 } });
+
+    expect(screen.getByText(/^Skips the 1 that cannot be applied/)).toBeOnTheScreen();
   });
 
   test('applies Communication values when they are chosen', async () => {

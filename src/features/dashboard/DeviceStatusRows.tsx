@@ -21,8 +21,11 @@ import { DeviceStateBadge } from './DeviceStateBadge';
 import { LinkBadge } from './LinkBadge';
 import { useIsStartOverdue } from './useIsStartOverdue';
 
+/** Beside a state badge, a bare "Off" would read as "Delayed start: off". */
+const HEADER_INSTALLATION_LABELS = { ...INSTALLATION_STATE_LABELS, off: 'Load off' };
+
 function describeInstallation({ status, lastStatus }: SessionState): string {
-  if (status !== null) return getEnumLabel(INSTALLATION_STATE_LABELS, status.installationState);
+  if (status !== null) return getEnumLabel(HEADER_INSTALLATION_LABELS, status.installationState);
   if (lastStatus === null) return '';
   const { deviceState, at } = lastStatus;
   const lastState = deviceState === 'delayed_start' ? 'waiting' : getEnumLabel(DEVICE_STATE_LABELS, deviceState);
@@ -30,8 +33,14 @@ function describeInstallation({ status, lastStatus }: SessionState): string {
 }
 
 /** Shows the installation state, or the last device state in smaller text while the status is stale. */
-function InstallationText({ isStale }: { isStale: boolean }): ReactElement {
+function InstallationText({ isStale }: { isStale: boolean }): ReactElement | null {
   const text = useSessionState(describeInstallation);
+  const isLoadOffImplied = useSessionState(
+    ({ status }) => status?.deviceState === 'delayed_start' && status.installationState === 'off',
+  );
+  const isNarrow = useIsNarrowWindow();
+  // The widest badge leaves no room for the text.
+  if (isNarrow && isLoadOffImplied) return null;
   return (
     <Text
       variant={isStale ? 'caption' : 'body'}

@@ -124,7 +124,7 @@ function ChannelSheet({
   return (
     <Sheet
       title="Channels"
-      subtitle={`${selected.length} of ${channels.length} shown. The chart holds ${MAX_CHANNEL_COUNT} channels in ${MAX_PANE_COUNT} panes.`}
+      subtitle={`${selected.length} of ${channels.length} shown. The chart holds up to ${MAX_CHANNEL_COUNT} channels in ${MAX_PANE_COUNT} panes.`}
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >

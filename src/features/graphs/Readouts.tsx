@@ -6,7 +6,7 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
 /** The mean advance of a character, with a share of the gap between two columns. */
-const CHARACTER_WIDTHS = { label: 8.8, captionStrong: 7.6 };
+const CHARACTER_WIDTHS = { label: 8.8, captionStrong: 7.9 };
 
 const PHASE_COUNT = 3;
 

@@ -16,7 +16,7 @@ import { getNominalVoltageV } from './nominalVoltage';
 import { getUnmeasuredChannels } from './readings';
 import { ReadingsView } from './ReadingsView';
 
-const STALE_REASON = 'There are no current readings to save.';
+const STALE_REASON = 'There are no live readings to save.';
 
 export function ReadingsScreen(): ReactElement {
   const info = useSessionState((state) => state.info);

@@ -40,7 +40,7 @@ function PartChoices({ selection, isDisabled, onChange }: ChoicesProps<DevicePar
   const isStale = useSessionState((state) => state.status === null);
   const hasSettings = useConfirmedSettings() !== null;
   const texts: Record<DevicePart, { title: string; subtitle: string }> = {
-    status: { title: 'Readings', subtitle: isStale ? 'No current readings to include' : 'State, currents and power' },
+    status: { title: 'Readings', subtitle: isStale ? 'No live readings to include' : 'State, currents and power' },
     settings: { title: 'Settings', subtitle: hasSettings ? 'As stored in the device' : 'Not yet read from the device' },
     log: { title: 'Event log', subtitle: 'Trip summary and recent events' },
   };

@@ -48,7 +48,6 @@ export function ReportFooter({
           <Button
             label="Share"
             icon={Share2}
-            variant="secondary"
             onPress={() => runTask(() => shareFiles([state.file]))}
             style={BUTTON_ROW_ITEM}
           />
@@ -56,6 +55,7 @@ export function ReportFooter({
         <Button
           label={CREATE_LABELS[state.status]}
           icon={state.status === 'idle' ? FileText : undefined}
+          variant={state.status === 'saved' ? 'secondary' : 'primary'}
           isDisabled={disabledReason !== null}
           accessibilityHint={disabledReason ?? undefined}
           onPress={onCreate}

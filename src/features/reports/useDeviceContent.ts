@@ -103,7 +103,7 @@ export function useDeviceContent(): DeviceContent {
 
   function collectStatus(): ReportContent['status'] {
     const { status, info } = session.store.getState();
-    if (status === null) return createMissingSection('The device sent no current readings when this report was made.');
+    if (status === null) return createMissingSection('The device sent no live readings when this report was made.');
     const ratedCurrentA = getRatedCurrentA(deviceSettings.store.getState());
     return { kind: 'status', device: getDeviceIdentity(info), status, ratedCurrentA };
   }

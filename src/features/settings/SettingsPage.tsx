@@ -66,7 +66,11 @@ export function SettingsPage({ header, footer, children }: SettingsPageProps): R
         />
       )}
       {isReadOnly && (
-        <Banner tone="neutral" title="Read-only" message="This app cannot write to this firmware version." />
+        <Banner
+          tone="neutral"
+          title="Read-only"
+          message="With this firmware version, the app cannot change settings or stop the motor. Use the panel."
+        />
       )}
       {children}
     </DeviceScreen>

@@ -32,9 +32,13 @@ function getSummary({ activeWrite, pendingValues, lastWrite }: SettingsState, ob
   }
   if (lastWrite === null) return { title: 'No changes', detail: 'Nothing to write' };
   const notAppliedCount = lastWrite.filter((outcome) => !isApplied(outcome)).length;
-  return notAppliedCount === 0
-    ? { title: `${formatCount(lastWrite.length, 'change')} written`, detail: 'Confirmed by the device' }
-    : { title: `${notAppliedCount} of ${lastWrite.length} not applied`, detail: 'As read from the device' };
+  if (notAppliedCount === 0) {
+    return { title: `${formatCount(lastWrite.length, 'change')} written`, detail: 'Confirmed by the device' };
+  }
+  return {
+    title: `${notAppliedCount} of ${lastWrite.length} not applied`,
+    detail: lastWrite.some(isRevertible) ? 'Revert undoes what changed' : 'As read from the device',
+  };
 }
 
 /** The footer of the settings screens: the pending edits and Write, or the last write and Revert. */

@@ -20,7 +20,7 @@ import { describeDeviceError } from '../dashboard/describeDeviceError';
 import type { RunningTransfer, Transfer } from './transfer';
 
 function describeProgress({ progress, remainingS }: RunningTransfer, recordName: string, isPaused: boolean): string {
-  if (progress === null) return isPaused ? 'Starts when the link is back' : 'Starting…';
+  if (progress === null) return isPaused ? 'Continues when the link is back' : 'Starting…';
   const count = `${formatNumber(progress.receivedCount)} of ${formatCount(progress.totalCount, recordName)}`;
   if (isPaused) return `${count}\nContinues when the link is back`;
   if (remainingS === null) return count;

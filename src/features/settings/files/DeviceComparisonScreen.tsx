@@ -45,6 +45,7 @@ function DeviceComparison({ file, header }: { file: LoadedSettingsFile; header: 
         onPress={() => deviceSettings.setPendingValues(valuesToApply)}
       />
       <Text variant="caption" color="textSecondary" align="center">
+        {plan.inapplicable.length > 0 && `Skips the ${plan.inapplicable.length} that cannot be applied. `}
         You review before writing.
       </Text>
     </>

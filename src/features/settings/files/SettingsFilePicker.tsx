@@ -13,7 +13,7 @@ import type { SavedFile } from '@/storage/schema';
 import { Button } from '@/ui/Button';
 import { CardRow } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { formatDate, preventLineBreaks } from '@/ui/formatTime';
+import { formatDate } from '@/ui/formatTime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { CONTENT_PADDING, Screen, ToastSpacer } from '@/ui/Screen';
@@ -42,9 +42,9 @@ export function SettingsFilePicker({ subtitle, files, onPick }: SettingsFilePick
       <CardRow isFirst={index === 0} isLast={index === matches.length - 1}>
         <ListRow
           title={file.name}
-          subtitle={[file.deviceName, preventLineBreaks(formatDate(createTimestamp(file.createdAt)))]
+          subtitle={[file.deviceName, `Added ${formatDate(createTimestamp(file.createdAt))}`]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           leading={!isNarrow && <IconTile icon={icon} tone={tone} />}
           hasChevron
           onPress={() => onPick(file)}
