@@ -15,7 +15,9 @@ function delayRenders(maxDelayMs: number) {
   // `page.clock` replaces the global function later.
   const realSetTimeout = window.setTimeout.bind(window);
   MessagePort.prototype.postMessage = function (...args) {
-    realSetTimeout(() => postMessage.apply(this, args), Math.random() < 0.5 ? 0 : Math.random() * maxDelayMs);
+    // The scheduler posts `null`. Delaying the messages of `page.clock` would stall the simulator's timers.
+    if (args[0] !== null || Math.random() < 0.5) postMessage.apply(this, args);
+    else realSetTimeout(() => postMessage.apply(this, args), Math.random() * maxDelayMs);
   };
 }
 
