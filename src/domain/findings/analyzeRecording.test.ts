@@ -1,4 +1,5 @@
 import {
+  analyzeStages,
   createStagedRecording,
   FAULT_STAGES,
   INRUSH,
@@ -7,8 +8,6 @@ import {
 } from '../../../test/helpers/findings/stagedRecording';
 import { OVER_RANGE } from '../measurement';
 import { analyzeRecording } from './analyzeRecording';
-
-const analyzeStages = (stages, options = {}) => analyzeRecording(createStagedRecording(stages, options));
 
 const UNRATED = { ratedCurrentA: null };
 const CURRENTS_ONLY = { ratedCurrentA: null, channelCount: 3 };

@@ -1,13 +1,5 @@
-import {
-  createStagedRecording,
-  FAULT_STAGES,
-  INRUSH,
-  RUNNING,
-  STOPPED,
-} from '../../../test/helpers/findings/stagedRecording';
-import { analyzeRecording } from './analyzeRecording';
+import { analyzeStages, FAULT_STAGES, INRUSH, RUNNING, STOPPED } from '../../../test/helpers/findings/stagedRecording';
 
-const analyzeStages = (stages, options = {}) => analyzeRecording(createStagedRecording(stages, options));
 const createTrip = (timeS) => ({ timeS, cause: null });
 
 const CURRENTS_ONLY = { ratedCurrentA: null, channelCount: 3 };

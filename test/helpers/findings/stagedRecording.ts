@@ -1,3 +1,5 @@
+import { analyzeRecording } from '@/domain/findings/analyzeRecording';
+import type { Finding } from '@/domain/findings/finding';
 import { SAMPLE_CHANNELS } from '@/domain/measurement';
 import type { Recording } from '@/domain/recording';
 
@@ -60,3 +62,7 @@ export const FAULT_STAGES = {
   undervoltage: [RUNNING, { durationS: 10, currentA: 15.6, voltageV: 184 }],
   overvoltage: [RUNNING, { durationS: 2, currentA: 12, voltageV: 262 }],
 } satisfies Record<string, Stage[]>;
+
+export function analyzeStages(stages: readonly Stage[], options: StagedOptions = {}): Finding | null {
+  return analyzeRecording(createStagedRecording(stages, options));
+}
